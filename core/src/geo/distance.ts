@@ -1,0 +1,16 @@
+/** WGS84 degrees. */
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+export const EARTH_RADIUS_KM = 6371.0088;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Great-circle distance by the haversine formula. */
+export function distanceKm(from: Point, to: Point): number {
+  const sinLat = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
+  const sinLng = Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2);
+  const cosines = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(sinLat * sinLat + cosines * sinLng * sinLng));
+}
