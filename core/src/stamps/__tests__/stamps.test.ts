@@ -56,7 +56,8 @@ describe('stages', () => {
       fc.property(thresholds.map(stagesAt), fc.nat(100), (stages, total) => {
         const reached = stagesReached(stages, total).length;
         const next = nextStage(stages, total);
-        if (!next) return expect(reached).toBe(stages.length);
+        expect(next === null).toBe(reached === stages.length);
+        if (!next) return;
         expect(stagesReached(stages, total + next.stampsToGo - 1)).toHaveLength(reached);
         expect(stagesReached(stages, total + next.stampsToGo)).toHaveLength(reached + 1);
       }),
