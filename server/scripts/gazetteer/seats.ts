@@ -1,0 +1,70 @@
+import { foldReading, foldSpelling } from '@restaurant-coupon/core/text/fold';
+import { stemOfReading } from '../../src/places/suffixes';
+import type { Municipality, Named } from './municipalities';
+import type { Settlement } from './settlements';
+
+/** The reading of a place with and without its 市, 郡 or the like. */
+export function readingsOf(place: Named): string[] {
+  return [place.reading, stemOfReading(place.name, place.reading) ?? place.reading].map(foldReading);
+}
+
+/** Whether GeoNames files the settlement under this municipality, or under its city or county. */
+export function isFiledUnder(municipality: Municipality, settlement: Settlement): boolean {
+  const division = municipality.city ?? municipality.county ?? municipality;
+  return readingsOf(division).includes(settlement.divisionReading);
+}
+
+/** The postal district of the municipality that has one of the settlement's Japanese names. */
+export function districtNamed(municipality: Municipality, settlement: Settlement): string | undefined {
+  if (settlement.spellings.size === 0) return undefined;
+  return municipality.districts.find(({ name }) => settlement.spellings.has(foldSpelling(name)))?.name;
+}
+
+export function bearsName(municipality: Named, settlement: Settlement): boolean {
+  const { name } = municipality;
+  return (
+    readingsOf(municipality).some((reading) => settlement.readings.has(reading)) ||
+    [name, name.slice(0, -1)].some((spelling) => settlement.spellings.has(foldSpelling(spelling)))
+  );
+}
+
+export interface Seat {
+  settlement: Settlement;
+  /** It is the town itself, and not just some place within its bounds. */
+  certain: boolean;
+}
+
+/**
+ * The settlement that best stands for a municipality. A name alone is weak evidence, since every
+ * prefecture has hamlets that share a town's name, so it must be backed by the code or the division.
+ */
+export function findSeat(
+  municipality: Municipality,
+  siblings: readonly Municipality[],
+  settlements: readonly Settlement[],
+): Seat | undefined {
+  const ownsDivision = !municipality.city && !municipality.county;
+  const seats = settlements.flatMap((settlement) => {
+    const named = bearsName(municipality, settlement);
+    const filed = isFiledUnder(municipality, settlement);
+    const coded = settlement.areaCode === municipality.code;
+    const seat = settlement.seatOf !== null;
+    const isOthers = (): boolean =>
+      siblings.some((other) => other !== municipality && bearsName(other, settlement));
+    const unfiled = (): boolean => !siblings.some((other) => isFiledUnder(other, settlement));
+    const hasDistrict = (): boolean =>
+      siblings.every(
+        (other) =>
+          other === municipality.city ||
+          (other === municipality) ===
+            (isFiledUnder(other, settlement) && !!districtNamed(other, settlement)),
+      );
+    const certain = named && (filed || coded || (ownsDivision && seat) || unfiled());
+    const inside = certain || ((coded || (filed && (ownsDivision || hasDistrict()))) && !isOthers());
+    const evidence = [certain, filed || coded, seat].reduce((sum, sign) => sum * 2 + Number(sign), 0);
+    return inside ? [{ settlement, certain, evidence }] : [];
+  });
+  return seats.sort(
+    (a, b) => b.evidence - a.evidence || b.settlement.population - a.settlement.population,
+  )[0];
+}
