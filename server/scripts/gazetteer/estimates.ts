@@ -8,6 +8,8 @@ type Seats = ReadonlyMap<Municipality, Seat>;
 
 const POSTAL_AREA_DIGITS = 5;
 const SPREAD_KM = 10;
+/** Keeps a town from being drawn out to sea by a far island of its county. */
+const REACH_KM = 60;
 
 function postalAreas({ districts }: Municipality): number[] {
   return [...new Set(districts.map(({ postalCode }) => Number(postalCode.slice(0, POSTAL_AREA_DIGITS))))];
@@ -52,9 +54,13 @@ export function estimatePoint(
     lng: settlement.lng,
     weight: closeness(municipality, other),
   }));
-  const inCounty = unclaimed.filter((settlement) => isFiledUnder(municipality, settlement));
+  const nearest = neighbours.reduce((best, next) => (next.weight > best.weight ? next : best));
+  const inCounty = unclaimed.filter(
+    (settlement) => isFiledUnder(municipality, settlement) && distanceKm(settlement, nearest) < REACH_KM,
+  );
   if (inCounty.length > 0) {
     return weightedCentre(inCounty.map((point) => ({ ...point, weight: support(point, neighbours) ** 2 })));
   }
-  return weightedCentre(neighbours.map((point) => ({ ...point, weight: point.weight ** 2 })));
+  const around = neighbours.filter((neighbour) => distanceKm(neighbour, nearest) < REACH_KM);
+  return weightedCentre(around.map((point) => ({ ...point, weight: point.weight ** 2 })));
 }

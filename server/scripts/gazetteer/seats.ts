@@ -34,9 +34,13 @@ export interface Seat {
   certain: boolean;
 }
 
+/** GeoNames gives a whole city's count to the place that was its centre. */
+const TOWN_POPULATION = 20_000;
+
 /**
  * The settlement that best stands for a municipality. A name alone is weak evidence, since every
  * prefecture has hamlets that share a town's name, so it must be backed by the code or the division.
+ * A counted town beats an uncounted namesake, which is often just the middle of the territory.
  */
 export function findSeat(
   municipality: Municipality,
@@ -44,27 +48,27 @@ export function findSeat(
   settlements: readonly Settlement[],
 ): Seat | undefined {
   const ownsDivision = !municipality.city && !municipality.county;
+  const others = siblings.filter((other) => other !== municipality && other !== municipality.city);
+  const holds = (holder: Municipality, settlement: Settlement): boolean =>
+    isFiledUnder(holder, settlement) && districtNamed(holder, settlement) !== undefined;
+  const nothingFiled = !settlements.some((settlement) => isFiledUnder(municipality, settlement));
+
   const seats = settlements.flatMap((settlement) => {
-    const named = bearsName(municipality, settlement);
     const filed = isFiledUnder(municipality, settlement);
     const coded = settlement.areaCode === municipality.code;
+    const backed = filed || coded;
     const seat = settlement.seatOf !== null;
-    const isOthers = (): boolean =>
-      siblings.some((other) => other !== municipality && bearsName(other, settlement));
-    const unfiled = (): boolean => !siblings.some((other) => isFiledUnder(other, settlement));
-    const hasDistrict = (): boolean =>
-      siblings.every(
-        (other) =>
-          other === municipality.city ||
-          (other === municipality) ===
-            (isFiledUnder(other, settlement) && !!districtNamed(other, settlement)),
-      );
-    const certain = named && (filed || coded || (ownsDivision && seat) || unfiled());
-    const inside = certain || ((coded || (filed && (ownsDivision || hasDistrict()))) && !isOthers());
-    const evidence = [certain, filed || coded, seat].reduce((sum, sign) => sum * 2 + Number(sign), 0);
-    return inside ? [{ settlement, certain, evidence }] : [];
+    const counted = ownsDivision && filed && settlement.population >= TOWN_POPULATION;
+    const unopposed = (): boolean => nothingFiled && !others.some((other) => isFiledUnder(other, settlement));
+    const named = bearsName(municipality, settlement) && (backed || (ownsDivision && seat) || unopposed());
+    const inside = (): boolean =>
+      (coded ||
+        (filed && ownsDivision) ||
+        (holds(municipality, settlement) && !others.some((other) => holds(other, settlement)))) &&
+      !others.some((other) => !other.city && bearsName(other, settlement));
+    if (!named && !counted && !inside()) return [];
+    const evidence = [counted, named, backed, seat].reduce((sum, sign) => sum * 2 + Number(sign), 0);
+    return [{ settlement, certain: named || counted, evidence }];
   });
-  return seats.sort(
-    (a, b) => b.evidence - a.evidence || b.settlement.population - a.settlement.population,
-  )[0];
+  return seats.sort((a, b) => b.evidence - a.evidence || b.settlement.population - a.settlement.population)[0];
 }
