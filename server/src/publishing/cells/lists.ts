@@ -16,7 +16,7 @@ export function jsonArray(text: string): unknown[] | undefined {
   }
 }
 
-export function readList(text: string, separator: RegExp = SEPARATOR): string[] {
+export function readList(text: string, separator = SEPARATOR): string[] {
   if (meansNone(text)) return [];
   const items = itemsSchema.safeParse(jsonArray(readPassage(text)) ?? text.split(separator));
   if (!items.success) throw new BadCell(`${quoted(text)} is not a list of words`);
