@@ -70,5 +70,7 @@ export function findSeat(
     const evidence = [counted, named, backed, seat].reduce((sum, sign) => sum * 2 + Number(sign), 0);
     return [{ settlement, certain: named || counted, evidence }];
   });
-  return seats.sort((a, b) => b.evidence - a.evidence || b.settlement.population - a.settlement.population)[0];
+  return seats.sort(
+    (a, b) => b.evidence - a.evidence || b.settlement.population - a.settlement.population,
+  )[0];
 }

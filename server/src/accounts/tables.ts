@@ -1,0 +1,3 @@
+export interface MemberTables {
+  noMemberTablesYet?: never;
+}

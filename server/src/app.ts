@@ -1,0 +1,62 @@
+import { fastify, LogController } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { accountRoutes } from './accounts/routes';
+import { banquetRoutes } from './banquets/routes';
+import { benefitRoutes } from './benefits/routes';
+import { catalogRoutes } from './catalog/routes';
+import type { ServerContext } from './context';
+import { errorHandler } from './http/errors';
+import { addCommonHeaders } from './http/headers';
+import { readInput } from './http/input';
+import { logRequests } from './http/logging';
+import { describeRoutes } from './http/openApi';
+import { limitRates } from './http/rateLimit';
+import { notFound } from './http/refusal';
+import type { App } from './http/routes';
+import { lotteryRoutes } from './lottery/routes';
+import { placeRoutes } from './places/routes';
+import { stampRoutes } from './stamps/routes';
+import { tillRoutes } from './till/routes';
+
+const MAX_BODY_BYTES = 16 * 1024;
+const MAX_PARAMETER_LENGTH = 256;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+const DOMAINS = [
+  catalogRoutes,
+  placeRoutes,
+  accountRoutes,
+  stampRoutes,
+  tillRoutes,
+  benefitRoutes,
+  lotteryRoutes,
+  banquetRoutes,
+];
+
+export async function buildApp(context: ServerContext): Promise<App> {
+  const { clock, environment } = context;
+  const app = fastify({
+    logger: { level: environment.logLevel, stream: process.stderr },
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: environment.trustedProxies.length > 0 && environment.trustedProxies,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH },
+    frameworkErrors: errorHandler(clock),
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(errorHandler(clock));
+  app.setNotFoundHandler(() => {
+    throw notFound();
+  });
+  addCommonHeaders(app, clock);
+  limitRates(app, context);
+  readInput(app);
+  if (environment.logLevel === 'info') logRequests(app);
+  await describeRoutes(app);
+
+  for (const routes of DOMAINS) await app.register(async (scope) => routes(scope, context));
+  return app;
+}

@@ -1,0 +1,3 @@
+import type { Trx } from '../db/schema';
+
+export const eraseBanquetContacts: (trx: Trx, memberId: string) => Promise<void> = () => Promise.resolve();

@@ -1,0 +1,3 @@
+export interface BanquetTables {
+  noBanquetTablesYet?: never;
+}

@@ -1,0 +1,23 @@
+import swagger from '@fastify/swagger';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type { App } from './routes';
+
+/** A route names its credentials as `schema: { security: [{ memberToken: [] }] }`. */
+export async function describeRoutes(app: App): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'restaurant-coupon', version: '1' },
+      components: {
+        securitySchemes: {
+          memberToken: { type: 'http', scheme: 'bearer', description: 'From sign-up or sign-in' },
+          tillKey: { type: 'http', scheme: 'bearer', description: 'From `till-key create`' },
+        },
+      },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/openapi.json', { schema: { hide: true }, config: { limit: { perMinute: 60 } } }, () =>
+    app.swagger(),
+  );
+}

@@ -1,0 +1,3 @@
+export interface PlaceTables {
+  noPlaceTablesYet?: never;
+}
