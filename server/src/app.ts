@@ -3,8 +3,10 @@ import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fas
 import { accountRoutes } from './accounts/routes';
 import { banquetRoutes } from './banquets/routes';
 import { benefitRoutes } from './benefits/routes';
+import { pictureRoutes } from './catalog/pictureRoutes';
 import { catalogRoutes } from './catalog/routes';
 import type { ServerContext } from './context';
+import { browserBuildRoutes } from './http/browserBuild';
 import { errorHandler } from './http/errors';
 import { addCommonHeaders } from './http/headers';
 import { readInput } from './http/input';
@@ -24,6 +26,7 @@ const REQUEST_TIMEOUT_MS = 30_000;
 
 const DOMAINS = [
   catalogRoutes,
+  pictureRoutes,
   placeRoutes,
   accountRoutes,
   stampRoutes,
@@ -33,7 +36,7 @@ const DOMAINS = [
   banquetRoutes,
 ];
 
-export async function buildApp(context: ServerContext): Promise<App> {
+export async function buildApp(context: ServerContext, browserBuild?: string): Promise<App> {
   const { clock, environment } = context;
   const app = fastify({
     logger: { level: environment.logLevel, stream: process.stderr },
@@ -58,5 +61,6 @@ export async function buildApp(context: ServerContext): Promise<App> {
   await describeRoutes(app);
 
   for (const routes of DOMAINS) await app.register(async (scope) => routes(scope, context));
+  await app.register((scope) => browserBuildRoutes(scope, browserBuild));
   return app;
 }

@@ -42,6 +42,8 @@ export interface Environment {
   dataDir: string;
   /** Undefined for SQLite, which the demo always uses. */
   databaseUrl: string | undefined;
+  /** How long a query waits for a silent PostgreSQL. 0 is for good, as suits staff's commands. */
+  databasePatienceMs: number;
   host: string;
   port: number;
   trustedProxies: string[];
@@ -58,6 +60,7 @@ export function readEnvironment(variables: Record<string, string | undefined>, d
     demo,
     dataDir: resolve(demo ? join(data.DATA_DIR, 'demo') : data.DATA_DIR),
     databaseUrl: demo ? undefined : data.DATABASE_URL,
+    databasePatienceMs: 0,
     host: data.HOST,
     port: data.PORT,
     trustedProxies: data.TRUST_PROXY,

@@ -17,6 +17,8 @@ export class Catalog {
   /** Lowest level first. */
   stages: readonly Stage[] = [];
   settings: Settings = settingsFrom([]);
+  /** Whether the last refresh succeeded. */
+  isCurrent = false;
 
   readonly #db: Database;
   readonly #versions = new Map<Topic, number>();
@@ -35,7 +37,10 @@ export class Catalog {
   /** Takes in what any process has changed, and waits for subscribers. A server polls with this. */
   refresh(): Promise<void> {
     const refreshed = this.#refreshing.then(() => this.#takeInChanges());
-    this.#refreshing = refreshed.catch(() => undefined);
+    this.#refreshing = refreshed.then(
+      () => (this.isCurrent = true),
+      () => (this.isCurrent = false),
+    );
     return refreshed;
   }
 

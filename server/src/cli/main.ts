@@ -6,6 +6,8 @@ import { addPublishingCommands } from '../publishing/commands';
 import { addTillKeyCommands } from '../till/commands';
 import { withContext } from './withContext';
 
+const SERVER_PATIENCE_MS = 5000;
+
 function explain(error: unknown): string {
   const cause = (error instanceof Error ? error.message : String(error)) || errorCode(error);
   if (errorCode(error) === 'EADDRINUSE') return `The port is in use. Choose another with --port. (${cause})`;
@@ -23,12 +25,32 @@ program
   .option('--host <host>', 'the address to listen on, in place of HOST')
   .option('--port <port>', 'the port, in place of PORT; 0 takes any free one')
   .action((_options, command: Command) =>
-    withContext(command, async (context) => (await import('./serve')).serve(context)),
+    withContext(command, async (context) => (await import('./serve')).serve(context), SERVER_PATIENCE_MS),
   );
 addPublishingCommands(program);
 addTillKeyCommands(program);
 addBanquetCommands(program);
 addMemberCommands(program);
+program
+  .command('backup')
+  .description('write the whole database to one new SQLite file; servers may keep running')
+  .argument('<file>')
+  .action((file: string, _options, command: Command) =>
+    withContext(command, async ({ db }) => {
+      await (await import('../db/backup')).backUp(db, file);
+      console.log(`Backed up to ${file}.`);
+    }),
+  );
+program
+  .command('restore')
+  .description('load a backup into an empty database of either kind')
+  .argument('<file>')
+  .action((file: string, _options, command: Command) =>
+    withContext(command, async ({ db }) => {
+      await (await import('../db/backup')).restore(db, file);
+      console.log(`Restored ${file}.`);
+    }),
+  );
 
 // A reader such as `head` may close the pipe early.
 process.stdout.on('error', (error) => {

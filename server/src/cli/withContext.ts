@@ -6,10 +6,11 @@ import { readEnvironment } from '../environment';
 export async function withContext(
   command: Command,
   action: (context: ServerContext) => Promise<void> | void,
+  databasePatienceMs = 0,
 ): Promise<void> {
   const { demo, host, port } = command.optsWithGlobals<{ demo?: boolean; host?: string; port?: string }>();
   const variables = { ...process.env, HOST: host ?? process.env.HOST, PORT: port ?? process.env.PORT };
-  const context = await openContext(readEnvironment(variables, demo));
+  const context = await openContext({ ...readEnvironment(variables, demo), databasePatienceMs });
   try {
     await action(context);
   } finally {

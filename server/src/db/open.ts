@@ -5,17 +5,11 @@ import type { Environment } from '../environment';
 import { migrate } from './migrate';
 import type { Database } from './schema';
 
-async function dialectFor({ dataDir, databaseUrl }: Environment): Promise<Dialect> {
-  if (databaseUrl) return (await import('./postgres')).postgresDialect(databaseUrl);
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return (await import('./sqlite')).sqliteDialect(join(dataDir, 'restaurant-coupon.sqlite'));
+function connect(dialect: Dialect): Database {
+  return new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
 }
 
-export async function openDatabase(environment: Environment): Promise<Database> {
-  const db: Database = new Kysely({
-    dialect: await dialectFor(environment),
-    plugins: [new CamelCasePlugin()],
-  });
+async function migrated(db: Database): Promise<Database> {
   try {
     await migrate(db);
     return db;
@@ -23,4 +17,24 @@ export async function openDatabase(environment: Environment): Promise<Database> 
     await db.destroy();
     throw error;
   }
+}
+
+export async function openSqliteFile(path: string): Promise<Database> {
+  const { sqliteDialect } = await import('./sqlite');
+  return migrated(connect(sqliteDialect(path)));
+}
+
+export async function openDatabase({
+  dataDir,
+  databaseUrl,
+  databasePatienceMs,
+}: Environment): Promise<Database> {
+  if (!databaseUrl) {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    return openSqliteFile(join(dataDir, 'restaurant-coupon.sqlite'));
+  }
+  const { postgresDialect } = await import('./postgres');
+  // A migration may take longer than any request should.
+  await (await migrated(connect(postgresDialect(databaseUrl, 0)))).destroy();
+  return connect(postgresDialect(databaseUrl, databasePatienceMs));
 }

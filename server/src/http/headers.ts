@@ -5,6 +5,8 @@ import helmet, { type HelmetOptions } from 'helmet';
 import type { Clock } from '../context';
 import type { App } from './routes';
 
+export const CACHE_FOREVER = 'public, max-age=31536000, immutable';
+
 /** helmet's headers never vary, so they are worked out once and not on each request. */
 function helmetHeaders(options: HelmetOptions): OutgoingHttpHeaders {
   const response = new ServerResponse(new IncomingMessage(new Socket()));

@@ -82,7 +82,10 @@ export function limitRates(app: App, { db, clock, environment }: ServerContext):
       const address = clientAddress(request);
       const refusal = refusalPast(max, countInMemory(address, clock.now()));
       // A flood is turned away here without reaching the database.
-      if (refusal || !shared) return done(refusal);
+      if (refusal || !shared) {
+        done(refusal);
+        return;
+      }
       countInDatabase(db, `${request.method} ${route.url} ${address}`, clock.now()).then(
         (tally) => done(refusalPast(max, tally)),
         done,
