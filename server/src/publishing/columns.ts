@@ -1,10 +1,12 @@
 import { BadCell, quoted } from './cells/BadCell';
 import { meansNone, vocabulary } from './cells/text';
 import { BadFile } from './table/grid';
-import { readTable, type Table } from './table/readTable';
+import type { Table } from './table/readTable';
 
 export interface Column<Value, Required extends boolean = boolean> {
   required: Required;
+  /** The column is required, but a row may leave it empty. */
+  mayBeBlank?: boolean;
   read: (text: string) => Value;
   /** Its other headings, besides its own name. */
   spellings: string[];
@@ -31,25 +33,7 @@ export function unlessBlank<Value>(read: (text: string) => Value): (text: string
   return (text) => (meansNone(text) ? undefined : read(text));
 }
 
-export interface Problem {
-  row: number;
-  /** The heading as the file spells it. */
-  column?: string;
-  cause: string;
-}
-
-export interface Row<C extends Columns> {
-  number: number;
-  /** The cells that could be read. */
-  values: Partial<Values<C>>;
-}
-
-export interface StaffFile<C extends Columns> {
-  rows: Row<C>[];
-  problems: Problem[];
-  ignored: string[];
-  refuse: (row: { number: number }, column: keyof C & string, cause: string) => void;
-}
+export const PICTURE_HEADINGS = '画像 画像URL 画像ファイル 画像ファイル名 写真 image picture';
 
 /** Remarks in a heading that do not change what the column means, unlike (税抜) or (日本測地系). */
 const REMARK = /[(（【[](必須|任意|円|税込み?|required|optional|yen|jpy|wgs84|世界測地系)[)）】\]]/gi;
@@ -57,15 +41,20 @@ const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|CALC
 // Some of these are refused by PostgreSQL, and all of them mean that the text was damaged on its way here.
 const DAMAGED = /[^\P{Cc}\t\n]|[\ufffd\p{Cs}]/u;
 
+export function spellingsOf<Name extends string>(
+  columns: Record<Name, Column<unknown>>,
+): Record<Name, string[]> {
+  const entries = Object.entries<Column<unknown>>(columns).map(([name, { spellings }]) => [name, spellings]);
+  return Object.fromEntries(entries) as Record<Name, string[]>;
+}
+
 export function headingFinder(columns: Columns): (heading: string) => string | undefined {
-  const nameOf = vocabulary(
-    Object.fromEntries(Object.entries(columns).map(([name, { spellings }]) => [name, spellings])),
-  );
+  const nameOf = vocabulary(spellingsOf(columns));
   return (heading) => nameOf(heading.replace(REMARK, ''));
 }
 
-function readCell({ read, required: needed }: Column<unknown>, text: string): unknown {
-  if (needed && text === '') throw new BadCell('is empty');
+export function readCell({ read, required: needed, mayBeBlank }: Column<unknown>, text: string): unknown {
+  if (needed && !mayBeBlank && text === '') throw new BadCell('is empty');
   if (FORMULA_ERROR.test(text)) throw new BadCell(`holds the spreadsheet error ${text}`);
   if (DAMAGED.test(text))
     throw new BadCell(`${quoted(text)} has a damaged or control character: type it again`);
@@ -73,7 +62,7 @@ function readCell({ read, required: needed }: Column<unknown>, text: string): un
 }
 
 /** Where each column is in the file. */
-function locate(columns: Columns, { headings, rows }: Table): Map<string, number> {
+export function locate(columns: Columns, { headings, rows }: Table): Map<string, number> {
   const nameOf = headingFinder(columns);
   const positions = new Map<string, number>();
   headings.forEach((heading, index) => {
@@ -97,58 +86,12 @@ function locate(columns: Columns, { headings, rows }: Table): Map<string, number
   return positions;
 }
 
-export function openTable(path: string, columns: Columns): Promise<Table> {
-  const nameOf = headingFinder(columns);
-  return readTable(path, (row) => new Set(row.slice(0, 200).map(nameOf).filter(Boolean)).size);
-}
-
-/** Reads every cell of every row, and collects what is wrong instead of stopping at it. */
-export function readRows<C extends Columns>(
-  table: Table,
-  columns: C,
-  onRow: (done: number, total: number) => void,
-): StaffFile<C> {
-  const { headings } = table;
-  const positions = locate(columns, table);
-  const problems: Problem[] = [];
-  const refuse: StaffFile<C>['refuse'] = ({ number }, name, cause) => {
-    problems.push({ row: number, column: headings[positions.get(name) ?? -1] ?? name, cause });
-  };
-
-  const present = Object.entries(columns).flatMap(([name, column]) => {
-    const position = positions.get(name);
-    return position === undefined ? [] : [{ name, column, position }];
-  });
-  const usualWidth = table.rows.reduce((least, { cells }) => Math.min(least, cells.length), Infinity);
-  const rows = table.rows.map(({ number, cells }, index) => {
-    onRow(index, table.rows.length);
-    const values: Record<string, unknown> = {};
-    if (
-      cells.length > headings.length &&
-      (cells.length > usualWidth || cells.slice(headings.length).some(Boolean))
-    ) {
-      const cause = `has ${cells.length} cells under ${headings.length} headings: put quotation marks around a value with a comma`;
-      problems.push({ row: number, cause });
-    } else {
-      for (const { name, column, position } of present) {
-        const text = cells[position];
-        if (text === undefined && !column.required) continue;
-        try {
-          values[name] = readCell(column, text ?? '');
-        } catch (error) {
-          if (!(error instanceof BadCell)) throw error;
-          refuse({ number }, name, error.message);
-        }
-      }
-    }
-    return { number, values: values as Partial<Values<C>> };
-  });
-
+export function ignoredHeadings({ headings, rows }: Table, positions: Map<string, number>): string[] {
   const used = new Set(positions.values());
   const ignored = headings.flatMap((heading, index) => {
     if (used.has(index)) return [];
     if (heading) return [quoted(heading)];
-    return table.rows.some(({ cells }) => cells[index]) ? [`column ${index + 1}, which has no heading`] : [];
+    return rows.some(({ cells }) => cells[index]) ? [`column ${index + 1}, which has no heading`] : [];
   });
-  return { rows, problems, ignored: [...new Set(ignored)], refuse };
+  return [...new Set(ignored)];
 }

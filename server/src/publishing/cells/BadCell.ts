@@ -7,3 +7,7 @@ const LONGEST_QUOTE = 60;
 export function quoted(text: string): string {
   return JSON.stringify(text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text);
 }
+
+export function lostZeros(code: string, published: string): string {
+  return `${code} looks like the published ${published} without its leading zeros: format the column as text`;
+}

@@ -112,3 +112,8 @@ export function writeStart(iso: string): string {
 export function writeEnd(iso: string): string {
   return writeMoment(iso, endOfDate);
 }
+
+/** The published spelling of the same instant stands, so that the row does not count as changed. */
+export function keptIfSame(iso: string, published: string | undefined): string {
+  return published !== undefined && Date.parse(published) === Date.parse(iso) ? published : iso;
+}

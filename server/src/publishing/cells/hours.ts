@@ -8,7 +8,7 @@ import { meansNone, readLine, vocabulary } from './text';
 
 export type DaySpan = Omit<OpeningSpan, 'weekday'>;
 
-export const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6] as const;
+const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6] as const;
 
 const TIME =
   /^(翌日?|翌朝)?(午前|午後|am|pm)?(\d\d?)(?::([0-5]\d)(?::00)?|時(?:([0-5]?\d)分?|(半))?|(?=am|pm))(am|pm)?$/;
@@ -77,6 +77,10 @@ export function writeDayHours(spans: readonly DaySpan[]): string {
   return spans.map(({ open, close }) => `${open}-${close}`).join(' / ');
 }
 
+export function byWeekday(hours: readonly OpeningSpan[]): DaySpan[][] {
+  return EVERY_WEEKDAY.map((day) => hours.filter(({ weekday }) => weekday === day));
+}
+
 const typedSpansSchema = z.array(openingSpanSchema.extend({ open: z.string(), close: z.string() }));
 
 /** The same hours for every day, or the API's list of spans. Indexed by weekday. */
@@ -88,7 +92,5 @@ export function readWeekHours(text: string): DaySpan[][] {
   }
   const { data: spans } = typedSpansSchema.safeParse(listed);
   if (!spans) throw new BadCell(`${quoted(text)} is not a list of { weekday: 0 to 6, open, close }`);
-  return EVERY_WEEKDAY.map((day) =>
-    readDayHours(writeDayHours(spans.filter(({ weekday }) => weekday === day))),
-  );
+  return byWeekday(spans).map(writeDayHours).map(readDayHours);
 }

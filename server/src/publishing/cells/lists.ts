@@ -16,7 +16,7 @@ export function jsonArray(text: string): unknown[] | undefined {
   }
 }
 
-export function readList(text: string, separator = SEPARATOR): string[] {
+function readItems(text: string, separator: RegExp): string[] {
   if (meansNone(text)) return [];
   const items = itemsSchema.safeParse(jsonArray(readPassage(text)) ?? text.split(separator));
   if (!items.success) throw new BadCell(`${quoted(text)} is not a list of words`);
@@ -24,11 +24,18 @@ export function readList(text: string, separator = SEPARATOR): string[] {
 }
 
 /** Falls back to a JSON array where the plain form would be read as other items. */
-export function writeList(items: readonly string[], joiner = '、'): string {
+function writeItems(items: readonly string[], joiner: string, separator: RegExp): string {
   const plain = items.join(joiner);
-  const splits = joiner === '、' && items.some((item) => SEPARATOR.test(item));
-  return splits || (plain !== '' && meansNone(plain)) || jsonArray(plain) ? JSON.stringify(items) : plain;
+  const misread = items.some((item) => separator.test(item)) || meansNone(plain) || jsonArray(plain);
+  return items.length > 0 && misread ? JSON.stringify(items) : plain;
 }
+
+export const readList = (text: string): string[] => readItems(text, SEPARATOR);
+export const writeList = (items: readonly string[]): string => writeItems(items, '、', SEPARATOR);
+
+/** For sentences, which have commas of their own. */
+export const readLines = (text: string): string[] => readItems(text, /\n/);
+export const writeLines = (items: readonly string[]): string => writeItems(items, '\n', /\n/);
 
 export function readIdList(text: string): string[] {
   return [...new Set(readList(text).map(readId))];

@@ -20,7 +20,7 @@ export function readPassage(text: string): string {
 }
 
 /** A word without the width, case, spaces and punctuation in which its spellings differ. */
-export function wordKey(text: string): string {
+function wordKey(text: string): string {
   return text
     .normalize('NFKC')
     .toLowerCase()
@@ -78,6 +78,10 @@ export function readCode(text: string): string {
   return code;
 }
 
+export function withoutLeadingZeros(code: string): string {
+  return code.replace(/^0+(?=\d+$)/, '');
+}
+
 export function readId(text: string): string {
   const id = readCode(text);
   if (!idSchema.safeParse(id).success) {
@@ -95,4 +99,13 @@ export function readWebUrl(text: string): string {
     );
   }
   return text;
+}
+
+export function isWebUrl(text: string): boolean {
+  return /^https?:/i.test(text);
+}
+
+/** A URL or a path. */
+export function readPictureName(text: string): string {
+  return isWebUrl(text) ? readWebUrl(text) : limited(text, MAX_URL_LENGTH);
 }

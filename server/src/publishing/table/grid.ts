@@ -6,7 +6,14 @@ export interface Grid {
 }
 
 /** A fault of the whole file. The importer puts the file's name before the message. */
-export class BadFile extends Error {}
+export class BadFile extends Error {
+  constructor(
+    message: string,
+    readonly details: readonly string[] = [],
+  ) {
+    super(message);
+  }
+}
 
 export const MAX_FILE_BYTES = 50 * 1024 * 1024;
 export const OVER_THE_LIMIT = 'is over the limit of 50 MB';
