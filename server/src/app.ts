@@ -1,4 +1,4 @@
-import { fastify, LogController } from 'fastify';
+import { fastify } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { accountRoutes } from './accounts/routes';
 import { banquetRoutes } from './banquets/routes';
@@ -10,11 +10,11 @@ import { browserBuildRoutes } from './http/browserBuild';
 import { errorHandler } from './http/errors';
 import { addCommonHeaders } from './http/headers';
 import { readInput } from './http/input';
-import { logRequests } from './http/logging';
 import { describeRoutes } from './http/openApi';
 import { limitRates } from './http/rateLimit';
 import { notFound } from './http/refusal';
 import type { App } from './http/routes';
+import { log } from './log';
 import { lotteryRoutes } from './lottery/routes';
 import { placeRoutes } from './places/routes';
 import { stampRoutes } from './stamps/routes';
@@ -36,28 +36,35 @@ const DOMAINS = [
   banquetRoutes,
 ];
 
+function logRequests(app: App, context: ServerContext): void {
+  app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    log(context, { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) });
+    done();
+  });
+}
+
 export async function buildApp(context: ServerContext, browserBuild?: string): Promise<App> {
   const { clock, environment } = context;
   const app = fastify({
-    logger: { level: environment.logLevel, stream: process.stderr },
-    logController: new LogController({ disableRequestLogging: true }),
+    // While the server drains, a request on an open connection is still answered.
+    return503OnClosing: false,
     trustProxy: environment.trustedProxies.length > 0 && environment.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH },
-    frameworkErrors: errorHandler(clock),
+    frameworkErrors: errorHandler(context),
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler(errorHandler(clock));
+  app.setErrorHandler(errorHandler(context));
   app.setNotFoundHandler(() => {
     throw notFound();
   });
   addCommonHeaders(app, clock);
   limitRates(app, context);
   readInput(app);
-  if (environment.logLevel === 'info') logRequests(app);
+  if (environment.logLevel === 'info') logRequests(app, context);
   await describeRoutes(app);
 
   for (const routes of DOMAINS) await app.register(async (scope) => routes(scope, context));

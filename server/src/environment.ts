@@ -31,9 +31,7 @@ const variablesSchema = z.object({
     )
     .default([]),
   RATE_LIMIT_FACTOR: z.coerce.number('must be a number above 0').positive().default(1),
-  LOG_LEVEL: z
-    .enum(['info', 'warn', 'error', 'silent'], 'must be info, warn, error or silent')
-    .default('warn'),
+  LOG_LEVEL: z.enum(['info', 'error', 'silent'], 'must be info, error or silent').default('error'),
 });
 
 export interface Environment {
@@ -48,7 +46,7 @@ export interface Environment {
   port: number;
   trustedProxies: string[];
   rateLimitFactor: number;
-  logLevel: string;
+  logLevel: 'info' | 'error' | 'silent';
 }
 
 /** A blank variable counts as unset. An error never repeats the value, which may hold a password. */

@@ -1,18 +1,17 @@
 import { newsItemSchema } from '@restaurant-coupon/core/contract/catalog';
 import type { Instant } from '@restaurant-coupon/core/time/japanTime';
 import { z } from 'zod';
-import type { ServerContext } from '../context';
 import { PreparedReply } from '../http/preparedReply';
 import { notFound } from '../http/refusal';
 import type { Routes } from '../http/routes';
+import type { Catalog } from './catalog';
 import { isReleased, type View, VIEWS } from './views';
 
 /** Prepares a view again only when staff have changed it or its time is up. */
-function keepPrepared({ catalog, clock }: ServerContext, view: View): () => PreparedReply {
+function keepPrepared(catalog: Catalog, view: View): (now: Instant) => PreparedReply {
   let current: { reply: PreparedReply; from: Instant; until: Instant } | undefined;
   for (const kind of view.kinds) catalog.subscribe(kind, () => (current = undefined));
-  return () => {
-    const now = clock.now();
+  return (now) => {
     if (!current || now < current.from || now >= current.until) {
       const until = view.changesAt?.(catalog, now) ?? Infinity;
       current = { reply: new PreparedReply(view.at(catalog, now)), from: now, until };
@@ -22,13 +21,13 @@ function keepPrepared({ catalog, clock }: ServerContext, view: View): () => Prep
 }
 
 /** None of these touches the database, so they go on through an outage. */
-export const catalogRoutes: Routes = (app, context) => {
-  const { catalog, clock } = context;
+export const catalogRoutes: Routes = (app, { catalog, clock }) => {
   for (const [url, view] of Object.entries(VIEWS)) {
-    const prepared = keepPrepared(context, view);
-    app.get(url, { schema: { summary: view.summary, response: { 200: view.schema } } }, (request, reply) =>
-      prepared().send(request, reply),
-    );
+    const prepared = keepPrepared(catalog, view);
+    app.get(url, { schema: { summary: view.summary, response: { 200: view.schema } } }, (_request, reply) => {
+      const now = clock.now();
+      prepared(now).send(reply, now);
+    });
   }
 
   const preparedNews = new WeakMap<object, PreparedReply>();
@@ -46,7 +45,7 @@ export const catalogRoutes: Routes = (app, context) => {
       if (!item || !isReleased(item, clock.now())) throw notFound();
       const prepared = preparedNews.get(item) ?? new PreparedReply(item);
       preparedNews.set(item, prepared);
-      prepared.send(request, reply);
+      prepared.send(reply, clock.now());
     },
   );
 

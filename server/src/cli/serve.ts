@@ -3,11 +3,13 @@ import { japanDate, MINUTE, SECOND } from '@restaurant-coupon/core/time/japanTim
 import { buildApp } from '../app';
 import type { ServerContext } from '../context';
 import { prune } from '../housekeeping';
-import { describeFailure } from '../http/logging';
+import type { App } from '../http/routes';
+import { logFailure } from '../log';
 import { repeat } from '../repeat';
 
 const CATALOG_POLL_MS = 250;
 const PRUNE_PAUSE_MS = 10 * MINUTE;
+const DRAIN_MS = 8 * SECOND;
 
 interface Demo {
   greeting: (address: string) => string[];
@@ -27,6 +29,15 @@ async function startDemo(context: ServerContext): Promise<Demo> {
   };
 }
 
+async function drain(app: App): Promise<void> {
+  // A kept-alive connection that was busy when closing began would otherwise hold the server open.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
 /** Serves until SIGTERM or SIGINT, then finishes the requests in hand. */
 export async function serve(context: ServerContext): Promise<void> {
   const { host, port } = context.environment;
@@ -37,7 +48,7 @@ export async function serve(context: ServerContext): Promise<void> {
 
   const stopping = new AbortController();
   const every = (pauseMs: number, name: string, job: () => Promise<void>): Promise<void> =>
-    repeat(job, pauseMs, stopping.signal, (error) => app.log.error({ job: name, ...describeFailure(error) }));
+    repeat(job, pauseMs, stopping.signal, (error) => logFailure(context, name, error));
   const jobs = Promise.all([
     every(CATALOG_POLL_MS, 'catalogue', () => context.catalog.refresh()),
     every(PRUNE_PAUSE_MS, 'prune', () => prune(context)),
@@ -47,6 +58,6 @@ export async function serve(context: ServerContext): Promise<void> {
 
   await signalled;
   stopping.abort();
-  await app.close();
+  await drain(app);
   await jobs;
 }

@@ -1,11 +1,11 @@
 import { type FieldError, isFieldError } from '@restaurant-coupon/core/contract/fieldMessages';
-import { HEADERS } from '@restaurant-coupon/core/contract/http';
 import { pickLanguage } from '@restaurant-coupon/core/text/language';
 import { SECOND } from '@restaurant-coupon/core/time/japanTime';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import type { Clock } from '../context';
+import type { ServerContext } from '../context';
 import { isOutage } from '../db/errors';
-import { describeFailure } from './logging';
+import { logFailure } from '../log';
+import { withCommonHeaders } from './headers';
 import { invalidInput, Refusal } from './refusal';
 
 function fieldsAtFault({
@@ -49,17 +49,18 @@ function asRefusal(error: FastifyError): Refusal {
   });
 }
 
-export function errorHandler(clock: Clock) {
+export function errorHandler(context: ServerContext) {
+  const { clock } = context;
   return (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
     const refusal = asRefusal(error);
     const { retryAt } = refusal.details;
     const now = clock.now();
     if (refusal.status >= 500)
-      request.log.error({ route: request.routeOptions.url, ...describeFailure(error) });
+      logFailure(context, `${request.method} ${request.routeOptions.url ?? ''}`, error);
     if (retryAt !== undefined) reply.header('retry-after', Math.max(0, Math.ceil((retryAt - now) / SECOND)));
-    reply
+    withCommonHeaders(reply, clock)
       .code(refusal.status)
-      .headers({ [HEADERS.serverTime]: now, 'cache-control': 'no-store' })
+      .header('cache-control', 'no-store')
       .send(refusal.body(pickLanguage(request.headers['accept-language']?.split(',') ?? [])));
   };
 }

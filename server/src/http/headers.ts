@@ -1,6 +1,7 @@
 import { IncomingMessage, type OutgoingHttpHeaders, ServerResponse } from 'node:http';
 import { Socket } from 'node:net';
 import { HEADERS } from '@restaurant-coupon/core/contract/http';
+import type { FastifyReply } from 'fastify';
 import helmet, { type HelmetOptions } from 'helmet';
 import type { Clock } from '../context';
 import type { App } from './routes';
@@ -30,11 +31,10 @@ export const PAGE_HEADERS = helmetHeaders({
 });
 
 /** Any origin may call: a caller proves itself with a bearer token, and there are no cookies. */
-const API_HEADERS = {
+export const API_HEADERS = {
   'access-control-allow-origin': '*',
   'access-control-expose-headers': `${HEADERS.serverTime}, etag, retry-after`,
   'x-content-type-options': 'nosniff',
-  'cache-control': 'no-store',
 };
 
 const PREFLIGHT_HEADERS = {
@@ -43,9 +43,14 @@ const PREFLIGHT_HEADERS = {
   'access-control-max-age': '86400',
 };
 
+export function withCommonHeaders(reply: FastifyReply, clock: Clock): FastifyReply {
+  if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+  return reply.headers(API_HEADERS).header(HEADERS.serverTime, String(clock.now()));
+}
+
 export function addCommonHeaders(app: App, clock: Clock): void {
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(API_HEADERS).header(HEADERS.serverTime, String(clock.now()));
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    withCommonHeaders(reply, clock);
     done();
   });
   app.options('*', { schema: { hide: true } }, (_request, reply) =>
