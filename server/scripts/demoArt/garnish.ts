@@ -64,7 +64,7 @@ export function cabbage(area: Oval): Art {
 export function lettuce(area: Oval): Art {
   const [x, y, rx, ry] = area;
   return tender(
-    shape(blob(area, 0.13, 46), outward(['#dff0a0', 0.3], ['#8fcb45', 0.75], '#4b9c2b')),
+    shape(blob(area, 0.08, 84), outward(['#e6f5ae', 0.35], ['#a3d855', 0.8], '#6ab838')),
     at(x, y, around(13, line(`M0 0q${rx * 0.4} -14 ${rx * 0.82} 0`, '#f0f9c888', 3)), { flatten: ry / rx }),
   );
 }

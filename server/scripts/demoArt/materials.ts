@@ -1,8 +1,10 @@
-import { define, group, type Art } from './svg';
+import { blurred, define, group, line, type Art } from './svg';
 
 interface Surface {
   /** How far in from its outline a shape curves. */
   roundness: number;
+  /** How high it rises. Pale food looks dirty unless this is low. */
+  depth?: number;
   /** The frequency of the surface's bumps, their height, and how far they fray the outline. */
   grain?: { frequency: number; height: number; fray: number };
   gloss: number;
@@ -23,7 +25,7 @@ function relief({ roundness, grain }: Surface): string {
 
 /** Turns flat shapes into solid food: it rounds them, lights them, and drops their shadow. */
 function material(surface: Surface): (...art: Art[]) => string {
-  const depth = surface.roundness * 2;
+  const depth = surface.depth ?? surface.roundness * 2;
   const filter = define(
     'filter',
     'x="-15%" y="-18%" width="134%" height="148%"',
@@ -66,4 +68,15 @@ export const fluffy = material({
   gloss: 0.2,
 });
 export const glazed = material({ roundness: 6, gloss: 1.05 });
-export const tender = material({ roundness: 4, gloss: 0.25 });
+export const tender = material({ roundness: 4, depth: 5.5, gloss: 0.25 });
+export const airy = material({
+  roundness: 9,
+  depth: 8,
+  grain: { frequency: 0.2, height: 0.13, fray: 3 },
+  gloss: 0,
+});
+
+/** The window's reflection on a sauce. */
+export function shine(path: string): Art {
+  return [blurred(6, line(path, '#ffffff55', 15)), blurred(1, line(path, '#fffaf0b8', 4.5))];
+}

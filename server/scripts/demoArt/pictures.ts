@@ -1,3 +1,4 @@
+import { banquet, lotteryDrum, shopFront, stampCard, strawberryFair, sunburst } from './banners';
 import { eelOnRice, ramen, seafoodBowl, sukiyaki, tempuraUdon } from './dishes/bowls';
 import {
   birthdayCake,
@@ -5,12 +6,20 @@ import {
   matchaAnmitsu,
   pancakes,
   shortcake,
-  strawberryParfait,
+  parfaitAndBerries,
 } from './dishes/desserts';
 import { beerAndEdamame, caffeLatte, creamSoda } from './dishes/drinks';
 import { curryRice, friedPotatoes, kidsPlate, omeletteRice } from './dishes/plates';
 import { friedPrawns, grilledSalmon, gyoza, hamburgSteak, karaage, tonkatsu } from './dishes/setMeals';
 import { gingham, linen, polkaDots, served, wood } from './table';
+import {
+  autumnWallpaper,
+  cherryWallpaper,
+  fireworksWallpaper,
+  fujiWallpaper,
+  snowWallpaper,
+  sunlightWallpaper,
+} from './wallpapers';
 
 /** Every picture of the demo, as a function that draws its SVG. */
 export const PICTURES = {
@@ -27,15 +36,26 @@ export const PICTURES = {
   sukiyaki: () => served(wood('#e5b270', '#b87838'), sukiyaki()),
   omeletteRice: () => served(gingham('#8fcb98', '#5aa86e'), omeletteRice()),
   curryRice: () => served(linen('#58a8a4', '#2f7a7c'), curryRice()),
-  friedPotatoes: () => served(gingham('#fbd56a', '#eeb03a'), friedPotatoes()),
+  friedPotatoes: () => served(gingham('#7cb8dc', '#4a8cbc'), friedPotatoes()),
   kidsPlate: () => served(polkaDots('#ffe28c', '#f9bf4c'), kidsPlate()),
   beer: () => served(wood('#9c6238', '#54301a'), beerAndEdamame()),
   creamSoda: () => served(polkaDots('#ffc9a8', '#f5977a'), creamSoda()),
   caffeLatte: () => served(wood('#e0b584', '#b58048'), caffeLatte()),
-  strawberryParfait: () => served(polkaDots('#a9dfd0', '#64b8a8'), strawberryParfait()),
+  strawberryParfait: () => served(polkaDots('#a9dfd0', '#64b8a8'), parfaitAndBerries()),
   custardPudding: () => served(gingham('#f9c9a0', '#eea070'), custardPudding()),
-  pancakes: () => served(gingham('#9ccbea', '#68a4d1'), pancakes()),
+  pancakes: () => served(gingham('#b9b0e6', '#9084cc'), pancakes()),
   shortcake: () => served(linen('#f9b4bc', '#e57f92'), shortcake()),
   matchaAnmitsu: () => served(linen('#eadfb8', '#c9b67c'), matchaAnmitsu()),
   birthdayCake: () => served(polkaDots('#f7a0b4', '#dd6488'), birthdayCake()),
+  strawberryFair: () => served(sunburst('#ffe1e6', '#f58ba2'), strawberryFair()),
+  banquet: () => served(wood('#b87a48', '#6d3f20'), banquet()),
+  lotteryDrum: () => served(sunburst('#fff3b8', '#f9b838'), lotteryDrum()),
+  stampCard: () => served(sunburst('#d4f0c4', '#53b175'), stampCard()),
+  shopFront: () => served(sunburst('#f0faff', '#8fcdf0'), shopFront()),
+  sunlightWallpaper,
+  cherryWallpaper,
+  fireworksWallpaper,
+  autumnWallpaper,
+  snowWallpaper,
+  fujiWallpaper,
 } satisfies Record<string, () => string>;

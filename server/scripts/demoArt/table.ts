@@ -54,7 +54,7 @@ export function polkaDots(light: string, dark: string): Art {
 /** Sunlight through leaves, which the chain is named after. */
 function dappledLight(): Art {
   return scatter([130, 60, 420, 240], 16, (random) =>
-    oval([0, 0, random.between(35, 70), 36], outward(['#fffbe038', 0.5], '#fffbe000')),
+    oval([0, 0, random.between(80, 150), 80], outward('#fffbe030', '#fffbe000')),
   );
 }
 

@@ -1,9 +1,11 @@
 import { leaf, misoSoup, rice, scallions, sesame } from '../garnish';
-import { battered, crumbed, glazed, grilled, tender } from '../materials';
+import { battered, crumbed, glazed, grilled, shine, tender } from '../materials';
 import { blob, scatter, specks } from '../scatter';
 import {
+  across,
   around,
   at,
+  blurred,
   box,
   dot,
   downward,
@@ -81,7 +83,7 @@ export function ramen(): Art {
       soupWithOil('#d08a30', '#96501a'),
       at(105, -125, nori, { turn: 10 }),
       at(170, -95, nori, { turn: 24 }),
-      noodles([0, 30, 175, 105], 75, 7.5, '#fbd96e'),
+      noodles([0, 30, 195, 115], 100, 7.5, '#fbd96e'),
       times(4, (shoot) =>
         tender(at(shoot * 24 - 50, shoot * 3 - 72, box([-12, -44, 24, 88], '#d9a252', 5), { turn: 22 })),
       ),
@@ -104,7 +106,7 @@ export function tempuraUdon(): Art {
   return [
     bigBowl(INDIGO, [
       soupWithOil('#dfa64c', '#b1722a'),
-      noodles([0, 28, 180, 108], 52, 16, '#fff6df'),
+      noodles([0, 28, 195, 118], 70, 16, '#fff6df'),
       scatter([-175, -15, 40, 34], 7, (random) =>
         glazed(shape(blob([0, 0, random.whole(28, 36), 18], 0.3), '#2f5a26')),
       ),
@@ -176,17 +178,26 @@ export function seafoodBowl(): Art {
 }
 
 export function eelOnRice(): Art {
-  const outline = box([-222, -54, 444, 108], '#000', 30);
-  const fillet = grilled(
-    box([-222, -54, 444, 108], downward('#a34a14', '#dc8a30', '#b4561a', '#d9842c', '#8f3c10'), 30),
-    inside(outline, [
-      times(15, (rib) => line(`M${rib * 30 - 210} -52q12 24 2 52 10 26-2 52`, '#6b260855', 4)),
-      scatter([0, 0, 230, 46], 40, (random) => oval([0, 0, 5, random.between(6, 14)], '#40160570'), 15),
-      line('M-222 2q110-8 222 0t222-2', '#5a1f0799', 6),
-    ]),
-  );
+  const outline =
+    'M-226-40C-150-68 60-58 214-56 236-20 232 24 218 50 90 64-110 66-216 52-234 24-236-14-226-40Z';
+  const fillet = [
+    grilled(
+      shape(outline, downward('#8f3810', ['#d47a24', 0.3], ['#bd5f1a', 0.7], '#80300c')),
+      inside(shape(outline, '#000'), [
+        blurred(
+          5,
+          scatter([0, 0, 235, 48], 30, (random) =>
+            oval([0, 0, random.between(9, 22), 9], random.pick(['#40140599', '#f5b04c99'])),
+          ),
+        ),
+        times(22, (rib) => line(`M${rib * 21 - 226} -56q4 34 18 56-14 22-18 56`, '#5f200640', 2.5)),
+        line('M-230 4q110-12 230-2t230-4', '#5a1f0755', 4),
+      ]),
+    ),
+    shine('M-190-30q40-12 84-10M-70-38h26M60-36q50-2 96 2M-150 24h44M20 24q36 2 70-2'),
+  ];
   return [
-    misoSoup(250, -205),
+    misoSoup(110, -228),
     at(
       -20,
       0,
@@ -244,15 +255,19 @@ export function sukiyaki(): Art {
       at(-135, -62, tofu, { turn: -14 }),
       at(-195, 5, tofu, { turn: -22 }),
       times(4, (piece) => at(205 - piece * 22, 20 + piece * 28, leek, { turn: 20 })),
-      scatter(
-        [5, 25, 82, 62],
-        8,
-        (random) =>
+      times(6, (slice) =>
+        at(
+          78 - slice * 27,
+          slice * 19 - 22,
           grilled(
-            shape(blob([0, 0, random.whole(70, 82), 38], 0.2, 14), downward('#d98870', '#b25a3c', '#8d4526')),
-            times(3, (streak) => line(`M-50 ${streak * 15 - 16}q18-12 34 0t32 0 32-2`, '#fbdfc4a0', 3)),
+            shape(
+              blob([0, 0, 48, 84 + slice], 0.13, 26),
+              across('#e9c08c', ['#c47c48', 0.25], ['#b5643c', 0.6], '#84421e'),
+            ),
+            scatter([0, 0, 28, 62 + slice], 14, () => line('M0-12q6 12 0 24', '#f9dcb488', 2), 35),
           ),
-        35,
+          { turn: -52 },
+        ),
       ),
       at(-150, 85, shiitake),
       at(-78, 122, shiitake, { turn: 20 }),

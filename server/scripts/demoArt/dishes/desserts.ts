@@ -1,5 +1,5 @@
 import { mint } from '../garnish';
-import { crumbed, fluffy, glazed, tender } from '../materials';
+import { airy, fluffy, glazed, shine, tender } from '../materials';
 import { blob, scatter, specks } from '../scatter';
 import { across, at, box, dot, downward, line, outward, oval, shape, sphere, times, type Art } from '../svg';
 import { blueberry, cherry, iceCream, strawberry, strawberryHalf, whippedCream } from '../sweets';
@@ -52,8 +52,6 @@ export function strawberryParfait(): Art {
     strawberry(112, -104, 30),
     strawberry(-42, -88, -10),
     strawberry(40, -86, 10),
-    strawberry(-205, 195, -70),
-    strawberryHalf(185, 212, 50, 1.2),
   ];
 }
 
@@ -71,7 +69,8 @@ export function custardPudding(): Art {
         sphere('#c4681a', '#8a3609', '#6d2606'),
       ),
     ),
-    line('M-96-92q30 26 84 28', '#ffd9a070', 5),
+    shine('M-96-92q24 20 60 26M-2-30l6 40'),
+    shine('M-138 150q40 20 90 24'),
     whippedCream(0, -112, 0.9),
     cherry(6, -208),
     whippedCream(-215, 112, 0.85),
@@ -79,6 +78,16 @@ export function custardPudding(): Art {
     strawberry(212, 100, 20),
     blueberry(168, 158),
     blueberry(-150, 160),
+  ];
+}
+
+export function parfaitAndBerries(): Art {
+  return [
+    strawberryParfait(),
+    strawberry(-235, 165, -25, 1.25),
+    strawberry(-172, 205, -75, 1.1),
+    strawberry(232, 170, 30, 1.2),
+    strawberryHalf(172, 212, 50, 1.25),
   ];
 }
 
@@ -101,13 +110,14 @@ export function pancakes(): Art {
     glazed(
       shape(
         'M-120-100C-100-156 90-156 112-98 124-60 92-44 90-10S96 70 78 72 64 10 50-4 34 60 34 120 4 160 2 120 4 10-16-8-44 36-62 30-60-26-84-42-132-66-120-100Z',
-        downward('#b85c10e6', '#d47f18e6'),
+        downward('#c96a10', '#e89a20'),
       ),
     ),
     tender(
       shape('M-58-122-4-146 48-124v26L-6-72-58-96Z', '#f8d964'),
       shape('M-58-122-4-146 48-124-6-99Z', '#fff3ac'),
     ),
+    shine('M-102-96q-2 24 26 34M12 10l4 100M72-20l4 60'),
     whippedCream(232, 105, 0.95),
     mint(236, 30),
     strawberry(-238, 98, -20),
@@ -124,12 +134,12 @@ export function shortcake(): Art {
   return [
     at(0, 85, plate(330, CREAMWARE, 0.5)),
     shadow([15, 130, 205, 48]),
-    fluffy(shape('M170-62Q214-96 190-140L214-100V70L178 122Z', '#fff6e4')),
+    tender(shape('M170-62Q214-96 190-140L214-100V70L178 122Z', '#fff6e4')),
     band(-62, 184, '#fffaf0'),
-    crumbed(band(-38, 48, '#fde08c')),
+    airy(band(-38, 48, '#fde08c')),
     band(10, 60, '#fffaf0'),
     times(6, (slice) => strawberryHalf(slice * 62 - 168, 82 - slice * 7.3, 83, 0.82)),
-    crumbed(band(70, 52, '#fad77c')),
+    airy(band(70, 52, '#fad77c')),
     tender(shape('M-208-18 70-172C150-172 220-130 214-98L182-46-206 0Z', sphere('#ffffff', '#fff6e6'))),
     whippedCream(85, -142, 0.62),
     whippedCream(162, -102, 0.66),

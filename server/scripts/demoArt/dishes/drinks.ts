@@ -1,4 +1,4 @@
-import { fluffy, glazed, tender } from '../materials';
+import { airy, fluffy, glazed, tender } from '../materials';
 import { blob, scatter, specks } from '../scatter';
 import {
   across,
@@ -30,8 +30,9 @@ export function beerMug(): Art {
   const handle = 'M112-105h42q52 0 52 56v92q0 58-56 62h-40';
   return [
     shadow([30, 195, 150, 42]),
-    line(handle, '#ffffffb0', 36),
-    line(handle, '#cfd8d480', 18),
+    line(handle, '#ffffff70', 36),
+    line(handle, '#ffd98a38', 24),
+    at(4, -9, line(handle, '#ffffffc0', 5)),
     glass('M-122-185H122L116 186C100 226-100 226-116 186Z', [
       shape(
         'M-114-150H114L108 166C90 200-90 200-108 166Z',
@@ -44,7 +45,7 @@ export function beerMug(): Art {
       bubbles([0, 30, 105, 150], 110),
       shape('M-122-190H122V-112C80-86-80-86-122-112Z', across('#f8ecd0', '#ffffff', '#f0dfba')),
     ]),
-    fluffy(shape(blob([0, -192, 128, 48], 0.09, 20), '#fffdf6'), line('M-98-180q-10 40-4 72', '#fffdf6', 34)),
+    airy(shape(blob([0, -192, 128, 48], 0.09, 20), '#fffdf6'), line('M-98-180q-10 40-4 72', '#fffdf6', 34)),
   ];
 }
 
@@ -56,8 +57,8 @@ export function beerAndEdamame(): Art {
     ),
   );
   return [
-    at(-135, -12, beerMug()),
-    at(190, 135, [
+    at(-105, 5, beerMug()),
+    at(195, 150, [
       plate(170, CHARCOAL),
       scatter([0, -10, 82, 46], 12, () => pod, 45),
       specks([0, -10, 100, 50], 40, 1.6, '#ffffff'),

@@ -1,5 +1,5 @@
 import { broccoli, lettuce, parsley, rice, tomato } from '../garnish';
-import { battered, fluffy, glazed, grilled, tender } from '../materials';
+import { battered, fluffy, glazed, grilled, shine, tender } from '../materials';
 import { blob, scatter, specks } from '../scatter';
 import { at, box, dot, downward, line, oval, shape, sphere, times, type Art, type Oval } from '../svg';
 import { steam } from '../table';
@@ -45,6 +45,7 @@ export function omeletteRice(): Art {
         KETCHUP,
       ),
     ),
+    shine('M-90-54q14-24 56-28M-40 30q12 30 6 58M-44 138q14 18 50 20'),
     specks([-18, -44, 52, 28], 34, 3, '#2f8127', '#58ad3a'),
     steam(-90, -120),
     spoon(215, 195, -24),
@@ -127,7 +128,13 @@ export function kidsPlate(): Art {
     glazed(line('M-15 62l26-30 8 56 30-60 10 58 28-42', '#dd2c16', 13)),
     broccoli(205, 45),
     tomato(178, 112),
-    times(2, (link) => glazed(line(`M${-190 + link * 22} ${92 + link * 30}q40 26 84 16`, '#d9602f', 30))),
+    times(2, (link) =>
+      glazed(
+        at(link * 24 - 150, link * 34 + 102, box([-56, -17, 112, 34], downward('#f08a4c', '#cf5426'), 17), {
+          turn: 14,
+        }),
+      ),
+    ),
     parsley(-245, 75),
   ];
 }

@@ -10,7 +10,7 @@ import {
   sesame,
   tomato,
 } from '../garnish';
-import { battered, crumbed, fluffy, glazed, grilled, tender } from '../materials';
+import { airy, battered, crumbed, fluffy, glazed, grilled, shine, tender } from '../materials';
 import { blob, scatter, specks } from '../scatter';
 import {
   across,
@@ -33,7 +33,11 @@ import { CELADON, CHARCOAL, CREAMWARE, INDIGO, plate, PORCELAIN, shadow, type Gl
 
 /** A main dish in front of its rice and miso soup. */
 function setMeal(glaze: Glaze, main: Art): Art {
-  return [riceBowl(-150, -195), misoSoup(120, -195), at(0, 58, [plate(325, glaze, 0.56), main])];
+  return [
+    riceBowl(-105, -208),
+    misoSoup(115, -205),
+    at(0, 56, [plate(350, glaze, 0.55), at(0, -6, main, { scale: 1.12 })]),
+  ];
 }
 
 export function karaage(): Art {
@@ -96,14 +100,20 @@ export function grilledSalmon(): Art {
       line('M-212-8C-190-70-90-92 0-82S190-34 228 38', '#5f4a3c', 17),
     ),
     grilled(
-      shape(fillet, sphere('#ffab6c', '#fb8744', '#ee6e32')),
+      shape(fillet, sphere('#ffc08a', '#fb9a58', '#ec7c3a')),
       inside(shape(fillet, '#000'), [
-        times(12, (flake) => line(`M${flake * 36 - 185} -90q-52 78 4 170`, '#ffe0bdb0', 3.5)),
-        blurred(7, [scatter([-20, -25, 180, 30], 9, () => oval([0, 0, 22, 9], '#a8430f90'), 30)]),
+        times(12, (flake) => line(`M${flake * 36 - 185} -90q-52 78 4 170`, '#ffe6c880', 3)),
+        blurred(
+          3.5,
+          times(6, (bar) =>
+            line(`M${bar * 62 - 178} ${Math.abs(bar - 2) * 9 - 62}l40 ${78 - bar * 7}`, '#8a3a0ca8', 11),
+          ),
+        ),
+        blurred(9, line('M-200-20C-170-70-90-84 0-74S180-30 220 36', '#b8601aa0', 26)),
       ]),
     ),
     tender(at(85, 108, leaf(135), { turn: -14 })),
-    crumbed(shape(blob([160, 86, 42, 32]), '#fffdf4'), oval([160, 72, 16, 10], '#b9793c')),
+    airy(shape(blob([160, 86, 42, 32]), '#fffdf4'), oval([160, 72, 16, 10], '#b9793c')),
     lemonWedge(15, 112, -8),
   ]);
 }
@@ -159,8 +169,8 @@ export function hamburgSteak(): Art {
     ),
     [-48, -2, 44].map((y) => grilled(at(232, y, wedge, { turn: 22 }))),
     glazed(shape(blob([5, 72, 200, 92], 0.1, 14), '#742a10')),
-    grilled(
-      shape(blob([5, 25, 168, 112], 0.03), sphere('#b8672e', '#8d431b', '#5f2a10')),
+    battered(
+      shape(blob([5, 25, 168, 112], 0.03), sphere('#b8733a', '#9a5528', '#733a1a')),
       specks([5, 30, 150, 96], 110, 5, '#3d170755', '#d9904c44'),
     ),
     glazed(
@@ -173,26 +183,26 @@ export function hamburgSteak(): Art {
     glazed(oval([4, -34, 42, 34], sphere('#ffcb38', '#ff9d0a'))),
     specks([0, -20, 80, 42], 26, 2.2, '#3f7f26', '#3a2a20'),
     dot(-10, -47, 6, '#ffffffb0'),
+    shine('M-116 4q-2 22 16 38M-72 62l2 22M18 66l2 36M100 50l2 34'),
+    shine('M-168 84q20 42 80 56M70 148q50-4 86-26'),
     steam(10, -120),
   ];
 }
 
 export function gyoza(): Art {
-  const skin = 'M0-98C46-66 52 56 0 98-34 60-36-60 0-98Z';
+  const skin = 'M4-98C50-76 56 66 4 98-50 70-52-70 4-98Z';
   const dumpling = [
     tender(
       at(20, 4, shape(skin, '#f8ebcb')),
-      times(6, (pleat) =>
-        line(`M28 ${pleat * 22 - 52}l${22 - Math.abs(pleat - 2.5) * 4} -12`, '#d6bd8c', 3),
-      ),
+      times(6, (pleat) => line(`M28 ${pleat * 22 - 52}l${22 - Math.abs(pleat - 2.5) * 4} -12`, '#d6bd8c', 3)),
     ),
     grilled(
-      at(-6, 0, shape(skin, outward('#b3591a', ['#dc942f', 0.55], ['#f3cd7c', 0.85], '#f8e6ba'))),
-      specks([-2, 0, 18, 66], 34, 4.5, '#7c340c66', '#f7cf7866'),
+      at(-6, 0, shape(skin, outward('#b85a16', ['#e0922a', 0.62], ['#f3cd7c', 0.85], '#f8e6ba'))),
+      specks([-4, 0, 24, 66], 34, 4.5, '#7c340c66', '#f7cf7866'),
     ),
   ];
   return [
-    at(225, -175, [
+    at(100, -195, [
       plate(105, PORCELAIN),
       oval([0, 4, 72, 40], sphere('#8a4316', '#431a08')),
       specks([0, 4, 48, 24], 12, 6, '#f2661fcc'),
@@ -201,9 +211,9 @@ export function gyoza(): Art {
     at(-10, 40, [
       plate(345, CREAMWARE, 0.56),
       lettuce([-195, -55, 85, 58]),
-      times(6, (index) => at(180 - index * 76, index * 9 - 26, dumpling, { turn: 14, scale: 1.1 })),
+      times(6, (index) => at(200 - index * 84, index * 9 - 30, dumpling, { turn: 14, scale: 1.16 })),
       parsley(150, 112),
     ]),
-    steam(-30, -110),
+    steam(-90, -110),
   ];
 }
