@@ -31,11 +31,12 @@ export const PAGE_HEADERS = helmetHeaders({
 });
 
 /** Any origin may call: a caller proves itself with a bearer token, and there are no cookies. */
-export const API_HEADERS = {
+export const CORS_HEADERS = {
   'access-control-allow-origin': '*',
   'access-control-expose-headers': `${HEADERS.serverTime}, etag, retry-after`,
-  'x-content-type-options': 'nosniff',
 };
+
+export const NO_SNIFFING = { 'x-content-type-options': 'nosniff' };
 
 const PREFLIGHT_HEADERS = {
   'access-control-allow-methods': 'GET, POST, PUT, PATCH, DELETE',
@@ -45,7 +46,7 @@ const PREFLIGHT_HEADERS = {
 
 export function withCommonHeaders(reply: FastifyReply, clock: Clock): FastifyReply {
   if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
-  return reply.headers(API_HEADERS).header(HEADERS.serverTime, String(clock.now()));
+  return reply.headers(CORS_HEADERS).headers(NO_SNIFFING).header(HEADERS.serverTime, String(clock.now()));
 }
 
 export function addCommonHeaders(app: App, clock: Clock): void {

@@ -7,8 +7,8 @@ const UNSTORABLE = /[\0\p{Cs}]/u;
 
 function unstorableField(input: unknown): string | undefined {
   if (typeof input !== 'object' || input === null) return undefined;
-  for (const [name, value] of Object.entries(input)) {
-    const pending: unknown[] = [value];
+  for (const name in input) {
+    const pending = [(input as Record<string, unknown>)[name]];
     for (const item of pending) {
       if (typeof item === 'string' && UNSTORABLE.test(item)) return name;
       if (typeof item === 'object' && item !== null) pending.push(...(Object.values(item) as unknown[]));

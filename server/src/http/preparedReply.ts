@@ -5,7 +5,7 @@ import { HEADERS } from '@restaurant-coupon/core/contract/http';
 import type { Instant } from '@restaurant-coupon/core/time/japanTime';
 import type { FastifyReply } from 'fastify';
 import { digest } from '../digest';
-import { API_HEADERS } from './headers';
+import { CORS_HEADERS, NO_SNIFFING } from './headers';
 
 /** Brotli's best qualities take seconds on megabytes, and the first request waits for it. */
 function brotliQuality(bytes: number): number {
@@ -45,12 +45,14 @@ interface Message {
   body?: Buffer;
 }
 
+const FOR_OTHER_ORIGINS = Object.entries(CORS_HEADERS).flat();
+
 /** Goes round Fastify's reply, whose header handling would cost as much as the rest of the request. */
 function write(reply: FastifyReply, { status, headers, body }: Message, now: Instant): void {
-  reply
-    .hijack()
-    .raw.writeHead(status, [...headers, HEADERS.serverTime, String(now)])
-    .end(body);
+  const sent = [...headers, HEADERS.serverTime, String(now)];
+  // Phones send no Origin, and have no use for these.
+  if (reply.request.raw.headers.origin) sent.push(...FOR_OTHER_ORIGINS);
+  reply.hijack().raw.writeHead(status, sent).end(body);
 }
 
 /** JSON that is serialised once, and compressed once in each encoding that is asked for. */
@@ -65,9 +67,9 @@ export class PreparedReply {
     // From the content, so that every server gives the same tag.
     this.#tag = `"${digest(this.#json).slice(0, 22)}"`;
     const headers = {
-      ...API_HEADERS,
+      ...NO_SNIFFING,
       etag: `W/${this.#tag}`,
-      vary: 'accept-encoding',
+      vary: 'accept-encoding, origin',
       'cache-control': 'no-cache',
     };
     this.#notModified = { status: 304, headers: Object.entries(headers).flat() };

@@ -30,7 +30,7 @@ describe('replies', () => {
     const get = () => app.inject({ url: '/stores', headers: { 'accept-encoding': accepted } });
     for (const reply of [...(await Promise.all([get(), get()])), await get()]) {
       expect(reply.headers['content-encoding']).toBe(encoding);
-      expect(reply.headers.vary).toBe('accept-encoding');
+      expect(reply.headers.vary).toBe('accept-encoding, origin');
       expect(JSON.parse(decode(reply.rawPayload).toString())).toEqual([aStore()]);
     }
   });

@@ -89,9 +89,8 @@ test('a page on another origin may send our headers and read the time', async ()
   expect(statusCode).toBe(204);
   expect(headers['access-control-allow-headers']).toMatch(/authorization.*x-device-id, idempotency-key/);
   expect(headers['access-control-allow-methods']).toContain('DELETE');
-  expect((await app.inject('/stores')).headers['access-control-expose-headers']).toMatch(
-    /x-server-time, etag/,
-  );
+  const read = await app.inject({ url: '/stores', headers: { origin: 'http://localhost:8081' } });
+  expect(read.headers['access-control-expose-headers']).toMatch(/x-server-time, etag/);
 });
 
 describe('rate limits', () => {
