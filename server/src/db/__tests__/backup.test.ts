@@ -1,0 +1,50 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { aStore } from '../../../testing/fixtures';
+import { afterTest, testContext } from '../../../testing/harness';
+import { emptyStorage, POSTGRES_URL, tempFolder } from '../../../testing/storage';
+import { backUp, restore } from '../backup';
+import { insertBatches } from '../dialect';
+
+const storage = (kind: string) => emptyStorage(afterTest, kind === 'SQLite' ? '' : POSTGRES_URL);
+const MOVES = POSTGRES_URL
+  ? [
+      ['SQLite', 'PostgreSQL'],
+      ['PostgreSQL', 'PostgreSQL'],
+      ['PostgreSQL', 'SQLite'],
+    ]
+  : [['SQLite', 'SQLite']];
+
+test.each(MOVES)('a table of many pages is copied whole from %s to %s', async (from, to) => {
+  const { db } = await testContext({ variables: await storage(from) });
+  const rows = Array.from({ length: 10_001 }, (_, index) => ({
+    key: `${index}`,
+    count: index,
+    expiresAt: 2 ** 41,
+  }));
+  for (const batch of insertBatches(rows)) await db.insertInto('requestCounts').values(batch).execute();
+  const file = join(tempFolder(afterTest), 'backup.sqlite');
+  await backUp(db, file);
+  const copy = await testContext({ variables: await storage(to) });
+  await restore(copy.db, file);
+  expect(await copy.db.selectFrom('requestCounts').selectAll().orderBy('count').execute()).toEqual(rows);
+});
+
+test('neither a file nor a database is ever overwritten, and a bad file is named', async () => {
+  const { db } = await testContext({ stores: [aStore()] });
+  const folder = tempFolder(afterTest);
+  const file = join(folder, 'backup.sqlite');
+  await backUp(db, file);
+  await expect(backUp(db, file)).rejects.toThrow('already exists');
+  await expect(backUp(db, join(folder, 'none', 'backup.sqlite'))).rejects.toThrow('does not exist');
+  await expect(restore(db, file)).rejects.toThrow('not empty');
+
+  const empty = await testContext();
+  const whole = readFileSync(file);
+  await expect(restore(empty.db, join(folder, 'none'))).rejects.toThrow('does not exist');
+  for (const content of ['', 'id,name\n'.repeat(100), whole.subarray(0, whole.length / 2)]) {
+    writeFileSync(file, content);
+    await expect(restore(empty.db, file)).rejects.toThrow('is damaged, or is not a backup');
+  }
+});
