@@ -10,7 +10,6 @@ import {
   inside,
   line,
   outward,
-  oval,
   shape,
   sphere,
   svgDocument,
