@@ -10,3 +10,7 @@ export function weightedCentre(points: readonly Weighted[]): Point {
   const weight = sum(() => 1);
   return { lat: sum(({ lat }) => lat) / weight, lng: sum(({ lng }) => lng) / weight };
 }
+
+export function centreOf(points: readonly Point[]): Point {
+  return weightedCentre(points.map(({ lat, lng }) => ({ lat, lng, weight: 1 })));
+}

@@ -29,3 +29,16 @@ export function towers(): PostalDistrict[] {
     .filter((prefix) => Array.isArray(zip5[prefix]))
     .flatMap((prefix) => districtsOf(`${prefix}00`));
 }
+
+const POST_OFFICE_DIGITS = 3;
+/** Large offices have codes of their own, such as 163-8001, which are not in the data. */
+const OFFICE_CODE = /^\d{3}8/;
+const LOCAL_PARTS = Array.from({ length: 80 }, (_, index) => `${String(index).padStart(2, '0')}01`);
+
+/** The districts of a code. For a large office's own code, only the area that its post office serves. */
+export function lookUpPostalCode(postalCode: string): PostalDistrict[] {
+  const districts = districtsOf(postalCode);
+  if (districts.length > 0 || !OFFICE_CODE.test(postalCode)) return districts;
+  const nearby = LOCAL_PARTS.flatMap((part) => districtsOf(postalCode.slice(0, POST_OFFICE_DIGITS) + part));
+  return nearby.slice(0, 1).map(({ areaCode }) => ({ postalCode, areaCode, name: '' }));
+}

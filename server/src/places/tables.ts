@@ -1,3 +1,7 @@
 export interface PlaceTables {
-  noPlaceTablesYet?: never;
+  /**
+   * Imported places are only ever read whole. One JSON array of `StoredRow`s for each prefecture loads
+   * quickly, and keeps the write lock of an import short.
+   */
+  importedPlaces: { prefecture: string; json: string };
 }

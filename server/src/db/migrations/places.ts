@@ -1,3 +1,9 @@
 import type { Trx } from '../schema';
 
-export const createPlaceTables: (trx: Trx) => Promise<void> = () => Promise.resolve();
+export async function createPlaceTables(trx: Trx): Promise<void> {
+  await trx.schema
+    .createTable('importedPlaces')
+    .addColumn('prefecture', 'text', (column) => column.primaryKey())
+    .addColumn('json', 'text', (column) => column.notNull())
+    .execute();
+}

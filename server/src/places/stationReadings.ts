@@ -1,0 +1,72 @@
+import { distanceKm, type Point } from '@restaurant-coupon/core/geo/distance';
+import { foldReading } from '@restaurant-coupon/core/text/fold';
+import { append } from './groups';
+import { spellingKey } from './nameKeys';
+
+/** Words that railways put before or after a place's name. */
+const AFFIXES =
+  '新しん 東ひがし 西にし 南みなみ 北きた 上かみ 下しも 中なか 元もと 本ほん 前まえ 口ぐち 台だい 橋ばし 町ちょう 港こう ' +
+  '中央ちゅうおう 公園こうえん 温泉おんせん 空港くうこう 大学だいがく 大学前だいがくまえ 海岸かいがん 市し ' +
+  '一丁目いっちょうめ 二丁目にちょうめ 三丁目さんちょうめ 四丁目よんちょうめ 五丁目ごちょうめ 六丁目ろくちょうめ ' +
+  '西武せいぶ 東武とうぶ 京王けいおう 京急けいきゅう 京成けいせい 小田急おだきゅう 名鉄めいてつ 近鉄きんてつ ' +
+  '阪急はんきゅう 阪神はんしん 京阪けいはん 山陽さんよう 西鉄にしてつ 武蔵むさし';
+
+const SAME_NAME_KM = 5;
+
+interface Source {
+  reading: string;
+  at: Point | null;
+}
+
+/**
+ * Open data gives most stations no reading, which would hide them from kana and romaji. A station is
+ * read like the place that it is named after, or like two of them joined: 新 and 大阪.
+ */
+export class StationReadings {
+  private readonly sources = new Map<string, Source[]>();
+
+  constructor() {
+    for (const affix of AFFIXES.split(' ')) {
+      const [, name = '', kana = ''] = /^(\p{sc=Han}+)(.+)$/u.exec(affix) ?? [];
+      append(this.sources, spellingKey(name), { reading: foldReading(kana), at: null });
+    }
+  }
+
+  /** Only the readings that can help with a wanted name are kept. */
+  want(key: string): void {
+    for (const part of [key, ...splitsOf(key).flat()])
+      if (!this.sources.has(part)) this.sources.set(part, []);
+  }
+
+  learn(key: string, reading: string, at: Point): void {
+    if (reading !== '') this.sources.get(key)?.push({ reading, at });
+  }
+
+  /** The folded reading, or '' when none can be told. */
+  guess(key: string, station: Point): string {
+    const whole = this.readingOf(key, station);
+    if (whole) return whole;
+    for (const parts of splitsOf(key)) {
+      const readings = parts.map((part) => this.readingOf(part, station));
+      if (readings.every(Boolean)) return foldReading(readings.join(''));
+    }
+    return '';
+  }
+
+  /** An affix's or a neighbour's reading, or else the one most usual across the country. */
+  private readingOf(key: string, station: Point): string | undefined {
+    const sources = this.sources.get(key) ?? [];
+    const near = sources.find(({ at }) => !at || distanceKm(at, station) < SAME_NAME_KM);
+    if (near) return near.reading;
+    const alike = new Map<string, Source[]>();
+    for (const source of sources) append(alike, source.reading, source);
+    return [...alike].sort(([, a], [, b]) => b.length - a.length)[0]?.[0];
+  }
+}
+
+function splitsOf(key: string): [string, string][] {
+  return Array.from({ length: key.length - 1 }, (_, index) => [
+    key.slice(0, index + 1),
+    key.slice(index + 1),
+  ]);
+}
