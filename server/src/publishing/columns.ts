@@ -57,7 +57,7 @@ export function readCell({ read, required: needed, mayBeBlank }: Column<unknown>
   if (needed && !mayBeBlank && text === '') throw new BadCell('is empty');
   if (FORMULA_ERROR.test(text)) throw new BadCell(`holds the spreadsheet error ${text}`);
   if (DAMAGED.test(text))
-    throw new BadCell(`${quoted(text)} has a damaged or control character: type it again`);
+    throw new BadCell(`${quoted(text)} has a damaged or control character: type it again, or save the file as xlsx`);
   return read(text);
 }
 
@@ -76,11 +76,12 @@ export function locate(columns: Columns, { headings, rows }: Table): Map<string,
 
   const missing = Object.entries(columns).filter(([name, column]) => column.required && !positions.has(name));
   if (missing.length > 0 && headings.length + rows.length > 0) {
+    const hint = positions.size === 0 ? ' (if those are garbled, save the file as xlsx)' : '';
     const wanted = missing.map(([name, { spellings }]) =>
       spellings[0] ? `${name} (${spellings[0]})` : name,
     );
     throw new BadFile(
-      `has no column for ${wanted.join(', ')}. Its headings are ${headings.slice(0, 20).map(quoted).join(', ')}`,
+      `has no column for ${wanted.join(', ')}. Its headings are ${headings.slice(0, 20).map(quoted).join(', ')}${hint}`,
     );
   }
   return positions;

@@ -94,6 +94,7 @@ export class StaffFile<C extends Columns> {
     if (this.rows.length === 0 && options.replace && published) {
       throw new BadFile('has no rows, and --replace never withdraws everything');
     }
+    if (this.rows.length === 0) this.#job.notice(`${path} has no rows`);
     const count = this.#problems.length;
     if (count > 0) {
       const lines = this.#problems.sort((a, b) => a.row - b.row).map(({ text }) => `${path}: ${text}`);

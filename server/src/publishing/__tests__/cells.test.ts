@@ -71,7 +71,7 @@ describe('dates', () => {
     ['01/02/2027', 'full year first'],
     ['27/3/31', 'full year first'],
     ['3月31日', 'full year first'],
-    ['46477', 'full year first'],
+    ['46477', 'day number'],
     ['2027/2/29', 'not in the calendar'],
     ['2027/3/31(月)', 'wrong weekday'],
     ['2027/3/31 0:00', 'start or the end'],
@@ -176,7 +176,7 @@ test('yes and no', () => {
 });
 
 test('codes keep their zeros, and rounded ones are refused', () => {
-  expect(readCode('００１２')).toBe('0012');
+  expect(['００１２', '1,001', '1 001', '1001.0'].map(readCode)).toEqual(['0012', '1001', '1001', '1001']);
   expect(() => readCode('4.90123E+12')).toThrow('rounded');
   expect(() => readId('a/b')).toThrow('cannot be an id');
 });

@@ -135,6 +135,11 @@ describe('workbooks', () => {
     expect(await cellsOf(bytes)).toEqual([['1', '#N/A']]);
   });
 
+  test('a formula that was never calculated is not taken for a blank', async () => {
+    const bytes = edited(await workbook([HEADINGS, [1, 77]]), 'xl/worksheets/sheet1.xml', /<c r="B2".*?<\/c>/, '<c r="B2"><f>A2</f><v/></c>');
+    await expect(read(bytes)).rejects.toThrow('no saved result in B2');
+  });
+
   test('the table is found behind a cover sheet, and two are refused unless one is hidden', async () => {
     const bytes = await workbook([['表紙']], [['一覧'], [], HEADINGS, [1, '店']]);
     expect((await read(bytes)).rows).toEqual([{ number: 4, cells: ['1', '店'] }]);

@@ -47,6 +47,9 @@ function readMoment(text: string): Moment {
     .replace(/[\p{Pd}−ー]/gu, '-')
     .replace(/\s+/g, ' ')
     .replace(/^(?:令和|R) ?(\d\d?)(?!\d)/, (_, year: string) => String(YEAR_BEFORE_REIWA + Number(year)));
+  if (/^\d{5}(\.\d+)?$/.test(plain)) {
+    throw new BadCell(`${quoted(text)} looks like a spreadsheet's day number: format the column as dates`);
+  }
   const found = DATE.exec(plain);
   if (!found) throw new BadCell(`${quoted(text)} is not a date with its full year first, such as 2027/3/31`);
   const date = found

@@ -36,7 +36,7 @@ export function readDegrees(text: string): number {
     : plainNumber(text)
         .replace(',', '.')
         .replace(/[°度]$/, '');
-  if (!/^[+-]?\d+(\.\d+)?$/.test(plain)) {
+  if (!/^[+-]?\d+(\.\d+)?(e\+0?[12])?$/i.test(plain)) {
     throw new BadCell(`${quoted(text)} is not in decimal degrees, such as 35.6812`);
   }
   return Number(plain);

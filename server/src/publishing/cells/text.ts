@@ -12,7 +12,7 @@ function limited(text: string, limit: number): string {
 
 /** A name or title. A line break that only wraps it in the spreadsheet becomes a space. */
 export function readLine(text: string): string {
-  return limited(text, MAX_LINE_LENGTH).replace(/\s*\n\s*/g, ' ');
+  return limited(text, MAX_LINE_LENGTH).replace(/\s*[\n\t]\s*/g, ' ');
 }
 
 export function readPassage(text: string): string {
@@ -75,7 +75,8 @@ export function readCode(text: string): string {
       `${quoted(text)} is a long number that a spreadsheet rounded: format the column as text`,
     );
   }
-  return code;
+  // A spreadsheet that takes a code for a number may save it as 1,001 or 1001.0.
+  return /^(\d{1,3}([, ]\d{3})+|\d+\.0)$/.test(code) ? code.replace(/[, ]|\.0$/g, '') : code;
 }
 
 export function withoutLeadingZeros(code: string): string {
