@@ -43,11 +43,17 @@ await withCleanup(async (defer) => {
   const exported = await run('export', 'stores');
   assert.deepEqual(rowsOf(exported).map(essentials), rows.map(essentials));
   writeFileSync(join(DATA_DIR, 'stores.csv'), exported);
-  assert.match(await run('import', 'stores', join(DATA_DIR, 'stores.csv'), '--replace'), / 0 added, 0 changed, 0 withdrawn/);
-  console.log(`All ${rows.length} stores import with their points and hours, and their export changes nothing.`);
+  assert.match(
+    await run('import', 'stores', join(DATA_DIR, 'stores.csv'), '--replace'),
+    / 0 added, 0 changed, 0 withdrawn/,
+  );
+  console.log(
+    `All ${rows.length} stores import with their points and hours, and their export changes nothing.`,
+  );
 
   const placeFiles = readdirSync(join(folder, 'places')).map((name) => resolve(folder, 'places', name));
   for (const places of placeFiles) console.log((await run('import', 'places', places)).trim());
-  for (const places of placeFiles) assert.match(await run('import', 'places', places), / 0 added, 0 changed, 0 withdrawn/);
+  for (const places of placeFiles)
+    assert.match(await run('import', 'places', places), / 0 added, 0 changed, 0 withdrawn/);
   console.log('Importing each file of places again changes nothing.');
 });

@@ -35,6 +35,7 @@ export function unlessBlank<Value>(read: (text: string) => Value): (text: string
 
 export const PICTURE_HEADINGS = '画像 画像URL 画像ファイル 画像ファイル名 写真 image picture';
 
+const MOST_REMEMBERED = 5000;
 /** Remarks in a heading that do not change what the column means, unlike (税抜) or (日本測地系). */
 const REMARK = /[(（【[](必須|任意|円|税込み?|required|optional|yen|jpy|wgs84|世界測地系)[)）】\]]/gi;
 const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|CALC!|#{3,})$/;
@@ -53,12 +54,24 @@ export function headingFinder(columns: Columns): (heading: string) => string | u
   return (heading) => nameOf(heading.replace(REMARK, ''));
 }
 
-export function readCell({ read, required: needed, mayBeBlank }: Column<unknown>, text: string): unknown {
+function readCell({ read, required: needed, mayBeBlank }: Column<unknown>, text: string): unknown {
   if (needed && !mayBeBlank && text === '') throw new BadCell('is empty');
   if (FORMULA_ERROR.test(text)) throw new BadCell(`holds the spreadsheet error ${text}`);
   if (DAMAGED.test(text))
-    throw new BadCell(`${quoted(text)} has a damaged or control character: type it again, or save the file as xlsx`);
+    throw new BadCell(
+      `${quoted(text)} has a damaged or control character: type it again, or save the file as xlsx`,
+    );
   return read(text);
+}
+
+/** Hours, services and prefectures repeat down a column, so each distinct text is read once. */
+export function cellReader(column: Column<unknown>): (text: string) => unknown {
+  const known = new Map<string, unknown>();
+  return (text) => {
+    const value = known.get(text) ?? readCell(column, text);
+    if (known.size < MOST_REMEMBERED) known.set(text, value);
+    return value;
+  };
 }
 
 /** Where each column is in the file. */

@@ -1,5 +1,5 @@
 import { BadCell, quoted } from './cells/BadCell';
-import { headingFinder, ignoredHeadings, locate, readCell, type Columns, type Values } from './columns';
+import { cellReader, headingFinder, ignoredHeadings, locate, type Columns, type Values } from './columns';
 import type { ImportJob } from './job';
 import { BadFile } from './table/grid';
 import { readTable, type Table, type TableRow } from './table/readTable';
@@ -38,17 +38,17 @@ export class StaffFile<C extends Columns> {
 
     const present = Object.entries(columns).flatMap(([name, column]) => {
       const position = this.#positions.get(name);
-      return position === undefined ? [] : [{ name, column, position }];
+      return position === undefined ? [] : [{ name, column, position, read: cellReader(column) }];
     });
     const usualWidth = table.rows.reduce((least, { cells }) => Math.min(least, cells.length), Infinity);
     this.rows = table.rows.map((row, index) => {
       if (index % ROWS_PER_STEP === 0) job.progress(`Checked ${index} of ${table.rows.length} rows`);
       const values: Record<string, unknown> = {};
-      for (const { name, column, position } of this.#isShifted(row, usualWidth) ? [] : present) {
+      for (const { name, column, position, read } of this.#isShifted(row, usualWidth) ? [] : present) {
         const text = row.cells[position];
         if (text === undefined && !column.required) continue;
         try {
-          values[name] = readCell(column, text ?? '');
+          values[name] = read(text ?? '');
         } catch (error) {
           if (!(error instanceof BadCell)) throw error;
           this.refuser(row)(name, error.message);

@@ -5,7 +5,9 @@ import { runCli } from '../../../testing/program';
 import { throttled } from '../report';
 
 test('the command line tells a dry run, imports, exports and refuses', async () => {
-  const { variables, app, catalog } = await testServer({ stores: [aStore({ id: 'OLD' }), aStore({ id: 'S001' })] });
+  const { variables, app, catalog } = await testServer({
+    stores: [aStore({ id: 'OLD' }), aStore({ id: 'S001' })],
+  });
   const run = (line: string) => runCli(line.split(' '), variables);
 
   expect((await run('import stores samples/stores.csv --replace --dry-run')).stdout.split('\n')).toEqual([
@@ -22,7 +24,10 @@ test('the command line tells a dry run, imports, exports and refuses', async () 
   await catalog.refresh();
   expect((await app.inject('/stores')).json()).toHaveLength(4);
 
-  const [exported, refused] = await Promise.all([run('export stores'), run('import stages samples/stages.csv')]);
+  const [exported, refused] = await Promise.all([
+    run('export stores'),
+    run('import stages samples/stages.csv'),
+  ]);
   expect(exported.stdout).toMatch(/^\ufeffid,name,.*\r\nOLD,/);
   expect(refused).toMatchObject({ status: 1, stdout: '' });
   expect(refused.stderr).toContain('samples/stages.csv: row 3, column couponId: no coupon has the id "T002"');

@@ -19,10 +19,20 @@ export async function staff(fixtures: TestOptions = {}) {
   const notices: string[] = [];
 
   function importPath(kind: Topic, name: string, options: PublishOptions = {}) {
-    const job = { context, path: join(folder, name), options, progress: () => undefined, notice: (text) => notices.push(text) };
+    const job = {
+      context,
+      path: join(folder, name),
+      options,
+      progress: () => undefined,
+      notice: (text) => notices.push(text),
+    };
     return importFile(kind, job);
   }
-  function importText(kind: Topic, content: string | Uint8Array, options: PublishOptions & { name?: string } = {}) {
+  function importText(
+    kind: Topic,
+    content: string | Uint8Array,
+    options: PublishOptions & { name?: string } = {},
+  ) {
     const { name = 'file.csv' } = options;
     writeFileSync(join(folder, name), content);
     return importPath(kind, name, options);

@@ -136,7 +136,12 @@ describe('workbooks', () => {
   });
 
   test('a formula that was never calculated is not taken for a blank', async () => {
-    const bytes = edited(await workbook([HEADINGS, [1, 77]]), 'xl/worksheets/sheet1.xml', /<c r="B2".*?<\/c>/, '<c r="B2"><f>A2</f><v/></c>');
+    const bytes = edited(
+      await workbook([HEADINGS, [1, 77]]),
+      'xl/worksheets/sheet1.xml',
+      /<c r="B2".*?<\/c>/,
+      '<c r="B2"><f>A2</f><v/></c>',
+    );
     await expect(read(bytes)).rejects.toThrow('no saved result in B2');
   });
 

@@ -49,8 +49,12 @@ function paddings(styles: string): number[] {
 
 /** The reader gives an error cell as blank and 0123 as 123, so such cells become the text that staff see. */
 function asDisplayed(sheet: string, padding: readonly number[]): string {
-  const [, unsaved] = /<c r="(\w+)"(?![^<>]*t="str")[^<>]*><f>[^<]*<\/f>(?:<v ?\/>|<v><\/v>)?<\/c>/.exec(sheet) ?? [];
-  if (unsaved) throw new BadFile(`has a formula with no saved result in ${unsaved}: open it in a spreadsheet and save it`);
+  const [, unsaved] =
+    /<c r="(\w+)"(?![^<>]*t="str")[^<>]*><f>[^<]*<\/f>(?:<v ?\/>|<v><\/v>)?<\/c>/.exec(sheet) ?? [];
+  if (unsaved)
+    throw new BadFile(
+      `has a formula with no saved result in ${unsaved}: open it in a spreadsheet and save it`,
+    );
   const withErrors = sheet.replaceAll(' t="e"', ' t="str"');
   if (!padding.some(Boolean)) return withErrors;
   return withErrors.replace(
