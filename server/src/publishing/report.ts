@@ -18,8 +18,9 @@ export function throttled(show: (step: string) => void): (step: string) => void 
 /** The counts. A dry run names the rows as well, and withdrawn ones are always named. */
 export function summary(kind: Topic, result: ImportResult, dryRun: boolean): string {
   const { rows, added, changed, withdrawn } = result;
-  const unchanged = rows - added.length - changed.length;
-  const counts = `${added.length} added, ${changed.length} changed, ${withdrawn.length} withdrawn, ${unchanged} unchanged`;
+  // Namesakes among places count as one, so what is left of their rows is not a count of anything.
+  const unchanged = kind === 'places' ? '' : `, ${rows - added.length - changed.length} unchanged`;
+  const counts = `${added.length} added, ${changed.length} changed, ${withdrawn.length} withdrawn${unchanged}`;
   const named: Record<string, string[]> = dryRun
     ? { 'Would add': added, 'Would change': changed, 'Would withdraw': withdrawn }
     : { Withdrawn: withdrawn };

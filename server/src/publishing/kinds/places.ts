@@ -1,5 +1,7 @@
 import type { Place } from '@restaurant-coupon/core/contract/places';
 import { importPlaces } from '../../places/importPlaces';
+import { prefectureNamed } from '../../places/prefectures';
+import { BadCell, quoted } from '../cells/BadCell';
 import { wholeNumber } from '../cells/numbers';
 import { oneOf, readCode, readLine } from '../cells/text';
 import { optional, required, unlessBlank } from '../columns';
@@ -15,10 +17,16 @@ const readKind = oneOf<Place['kind']>({
   neighbourhood: ['neighborhood', '町名', '町域', '町字', '大字'],
 });
 
+function readPrefecture(text: string): string {
+  const prefecture = prefectureNamed(readLine(text));
+  if (!prefecture) throw new BadCell(`${quoted(text)} is not a prefecture`);
+  return prefecture;
+}
+
 const columns = {
   kind: required(readKind, '種別 種類 区分'),
   name: required(readLine, '名称 地名 名前 駅名'),
-  prefecture: required(readLine, '都道府県 都道府県名'),
+  prefecture: required(readPrefecture, '都道府県 都道府県名'),
   ...pointColumns,
   kana: optional(unlessBlank(readLine), 'よみ 読み よみがな かな カナ ふりがな フリガナ'),
   romaji: optional(unlessBlank(readLine), 'ローマ字'),
