@@ -1,3 +1,23 @@
-export interface MemberTables {
-  noMemberTablesYet?: never;
+import type { BenefitTables } from '../benefits/tables';
+import type { LotteryTables } from '../lottery/tables';
+import type { StampTables } from '../stamps/tables';
+import type { TillTables } from '../till/tables';
+
+/** A deleted member keeps only the id, so that it is never given to another. */
+interface MemberRow {
+  id: string;
+  email: string | null;
+  passwordHash: string | null;
+  nickname: string | null;
+  birthday: string | null;
+  registeredAt: number;
+  deleted: 0 | 1;
+}
+
+export interface MemberTables extends StampTables, TillTables, BenefitTables, LotteryTables {
+  members: MemberRow;
+  sessions: { tokenHash: string; memberId: string; expiresAt: number };
+  resetCodes: { memberId: string; codeHash: string; expiresAt: number };
+  /** `holder` is the device's id, or the member's when a request named no device. */
+  pushTokens: { holder: string; memberId: string | null; token: string; updatedAt: number };
 }

@@ -1,0 +1,52 @@
+import type { Benefit } from '@restaurant-coupon/core/contract/benefits';
+import { USED_PROOF_WINDOW } from '@restaurant-coupon/core/coupons/offers';
+import type { Instant } from '@restaurant-coupon/core/time/japanTime';
+import { type Caller, holdCaller, holdersOf } from '../accounts/caller';
+import type { ServerContext } from '../context';
+import type { Database } from '../db/schema';
+import { transaction } from '../db/transaction';
+import { readCard } from '../stamps/cards';
+import { birthdayBenefits, issueBenefits, stageBenefits } from './issue';
+import type { BenefitRow } from './tables';
+import { benefitView } from './view';
+
+function readHeld(db: Database, caller: Caller): Promise<BenefitRow[]> {
+  return db
+    .selectFrom('benefits')
+    .selectAll()
+    .where('holder', 'in', holdersOf(caller))
+    .orderBy('issuedAt', 'desc')
+    .orderBy('level', (order) => order.desc().nullsLast())
+    .orderBy('id')
+    .execute();
+}
+
+async function earned(
+  { db, catalog }: ServerContext,
+  { account }: Caller,
+  now: Instant,
+): Promise<BenefitRow[]> {
+  const card = account && (await readCard(db, account.id));
+  return card ? [...stageBenefits(catalog, card, now), ...birthdayBenefits(catalog, account, now)] : [];
+}
+
+/** Newest first. Whatever has fallen due is issued on the way, so no timer has to have run. */
+export async function listBenefits(context: ServerContext, caller: Caller): Promise<Benefit[]> {
+  const now = context.clock.now();
+  let held = await readHeld(context.db, caller);
+  const due = (await earned(context, caller, now)).filter(
+    ({ level, year }) => !held.some((benefit) => benefit.level === level && benefit.year === year),
+  );
+  if (due.length > 0) {
+    held = await transaction(context.db, async (trx) => {
+      await holdCaller(trx, caller);
+      await issueBenefits(trx, due);
+      return readHeld(trx, caller);
+    });
+  }
+  return held
+    .filter(
+      ({ validUntil, usedAt }) => now <= validUntil || (usedAt !== null && now < usedAt + USED_PROOF_WINDOW),
+    )
+    .map((benefit) => benefitView(benefit, now));
+}
