@@ -1,10 +1,9 @@
 import type { Benefit } from '../contract/benefits';
 import type { Coupon } from '../contract/catalog';
 import { type Instant, MINUTE } from '../time/japanTime';
-import { isValidAt, nextValidityChange } from './validity';
 
 /** How long a used personal coupon stays on screen, as proof for the clerk. */
-export const USED_PROOF_WINDOW = 10 * MINUTE;
+const USED_PROOF_WINDOW = 10 * MINUTE;
 
 /** Anything a diner can show to a clerk: a regular coupon or a personal one. */
 export interface Offer {
@@ -15,8 +14,14 @@ export interface Offer {
   benefit?: Benefit;
 }
 
+const BENEFIT_PREFIX = 'benefit/';
+
 export function benefitKey(benefitId: string): string {
-  return `benefit/${benefitId}`;
+  return BENEFIT_PREFIX + benefitId;
+}
+
+export function isBenefitKey(key: string): boolean {
+  return key.startsWith(BENEFIT_PREFIX);
 }
 
 export function couponOffer(coupon: Coupon): Offer {
@@ -32,19 +37,17 @@ export function usedAt({ benefit }: Offer): Instant | undefined {
   return benefit?.usedAt === undefined ? undefined : Date.parse(benefit.usedAt);
 }
 
-export type OfferState = 'usable' | 'justUsed' | 'over';
-
-export function offerState(offer: Offer, now: Instant): OfferState {
-  const used = usedAt(offer);
-  if (used !== undefined) return now - used < USED_PROOF_WINDOW ? 'justUsed' : 'over';
-  // The server sends nothing that has not started, so a phone whose clock is behind must not hide it.
-  const from = Math.max(now, Date.parse(offer.coupon.validFrom));
-  return isValidAt(offer.coupon, from) ? 'usable' : 'over';
+/** The server sends nothing that has not started, so only the end matters on the phone. */
+export function isOver(offer: Offer, now: Instant): boolean {
+  return now >= overAt(offer);
 }
 
-/** The first instant after `now` at which any offer's state changes, or Infinity. */
+/** The first instant after `now` at which one of the offers is over, or Infinity. */
 export function nextOfferChange(offers: readonly Offer[], now: Instant): Instant {
-  const proofEnds = offers.map((offer) => (usedAt(offer) ?? Infinity) + USED_PROOF_WINDOW);
-  const periods = offers.map(({ coupon }) => coupon);
-  return Math.min(nextValidityChange(periods, now), ...proofEnds.filter((end) => end > now));
+  return offers.map(overAt).reduce((next, end) => (end > now && end < next ? end : next), Infinity);
+}
+
+function overAt(offer: Offer): Instant {
+  const used = usedAt(offer);
+  return used === undefined ? Date.parse(offer.coupon.validUntil) + 1 : used + USED_PROOF_WINDOW;
 }

@@ -1,5 +1,5 @@
 import type { Coupon } from '../contract/catalog';
-import { type Instant, japanDate } from '../time/japanTime';
+import { type CalendarDate, type Instant, japanDate } from '../time/japanTime';
 
 type Period = Pick<Coupon, 'validFrom' | 'validUntil'>;
 
@@ -8,8 +8,8 @@ export function isValidAt({ validFrom, validUntil }: Period, now: Instant): bool
   return Date.parse(validFrom) <= now && now <= Date.parse(validUntil);
 }
 
-export function endsToday({ validUntil }: Period, now: Instant): boolean {
-  return japanDate(Date.parse(validUntil)) === japanDate(now);
+export function endsOn({ validUntil }: Period, date: CalendarDate): boolean {
+  return japanDate(Date.parse(validUntil)) === date;
 }
 
 /** The first instant after `now` at which any of the periods starts or is over, or Infinity. */

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { endOfDate, japanIso, MINUTE } from '../../time/japanTime';
-import { benefitOffer, couponOffer, nextOfferChange, offerState } from '../offers';
-import { endsToday, isValidAt } from '../validity';
+import { benefitOffer, couponOffer, isOver, nextOfferChange } from '../offers';
+import { endsOn, isValidAt } from '../validity';
 
 const at = (time: string) => Date.parse(`${time}+09:00`);
 const coupon = {
@@ -19,8 +19,8 @@ const prize = {
 
 describe('a coupon', () => {
   it('is usable through its last day in Japan, then gone', () => {
-    expect(offerState(couponOffer(coupon), at('2027-03-31T23:59:59'))).toBe('usable');
-    expect(offerState(couponOffer(coupon), at('2027-04-01T00:00:00'))).toBe('over');
+    expect(isOver(couponOffer(coupon), at('2027-03-31T23:59:59'))).toBe(false);
+    expect(isOver(couponOffer(coupon), at('2027-04-01T00:00:00'))).toBe(true);
   });
 
   it('is valid from its first instant', () => {
@@ -28,21 +28,21 @@ describe('a coupon', () => {
     expect(isValidAt(coupon, at('2027-03-01T00:00:00'))).toBe(true);
   });
 
-  it('ends today by the date in Japan', () => {
-    expect(endsToday(coupon, at('2027-03-30T23:59:59'))).toBe(false);
-    expect(endsToday(coupon, at('2027-03-31T00:00:00'))).toBe(true);
+  it('ends on its last day by the date in Japan', () => {
+    expect(endsOn({ validUntil: '2027-03-30T15:00:00Z' }, '2027-03-30')).toBe(false);
+    expect(endsOn({ validUntil: '2027-03-30T15:00:00Z' }, '2027-03-31')).toBe(true);
   });
 });
 
 describe('a personal coupon', () => {
   it('keeps the deadline it was issued with', () => {
-    expect(offerState(benefitOffer(prize), at('2027-04-06T20:00:00'))).toBe('usable');
+    expect(isOver(benefitOffer(prize), at('2027-04-06T20:00:00'))).toBe(false);
   });
 
   it('stays as proof for ten minutes after use', () => {
     const used = benefitOffer({ ...prize, usedAt: '2027-04-01T12:34:00+09:00' });
-    expect(offerState(used, at('2027-04-01T12:43:59'))).toBe('justUsed');
-    expect(offerState(used, at('2027-04-01T12:44:00'))).toBe('over');
+    expect(isOver(used, at('2027-04-01T12:43:59'))).toBe(false);
+    expect(isOver(used, at('2027-04-01T12:44:00'))).toBe(true);
   });
 
   it('changes state no earlier than the next announced change', () => {
@@ -55,7 +55,7 @@ describe('a personal coupon', () => {
           usedAt: used ? japanIso(used) : undefined,
         });
         fc.pre(later >= now && later < nextOfferChange([offer], now));
-        expect(offerState(offer, later)).toBe(offerState(offer, now));
+        expect(isOver(offer, later)).toBe(isOver(offer, now));
       }),
     );
   });

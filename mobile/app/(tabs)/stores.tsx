@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/ui/Screen';
+
+export default function StoresScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen tab title={t('stores.title')}>
+      {null}
+    </Screen>
+  );
+}

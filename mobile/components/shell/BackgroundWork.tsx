@@ -1,0 +1,17 @@
+import { useBenefitDelivery } from '@/hooks/useBenefits';
+import { useBookmarkPruning } from '@/hooks/useBookmarks';
+import { useNotifications } from '@/hooks/useNotifications';
+import { usePage } from '@/hooks/usePage';
+import { useSignInWhenRefused } from '@/hooks/useSession';
+import { useSync } from '@/hooks/useSync';
+
+/** What runs whichever screen is open. It draws nothing, so its updates redraw no screen. */
+export function BackgroundWork(): null {
+  useSync();
+  useBookmarkPruning();
+  useBenefitDelivery();
+  useSignInWhenRefused();
+  useNotifications();
+  usePage();
+  return null;
+}

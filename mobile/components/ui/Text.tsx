@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { type ColorName, colors } from '@/constants/colors';
+import { type TextVariant, typography } from '@/constants/typography';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  centered?: boolean;
+}
+
+export function Text({ variant = 'body', color = 'text', centered, style, ...rest }: Props): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...rest}
+      style={[variants[variant], { color: colors[color] }, centered && styles.centered, style]}
+    />
+  );
+}
+
+const variants = StyleSheet.create(typography);
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+});

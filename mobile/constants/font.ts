@@ -1,0 +1,1 @@
+export const FONT_FAMILY = 'Zen Kaku Gothic New';

@@ -1,0 +1,3 @@
+export function useNotifications(): void {
+  // Opens the news item behind a notification.
+}

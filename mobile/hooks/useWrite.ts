@@ -1,0 +1,55 @@
+import type { RefusalBody } from '@restaurant-coupon/core/contract/http';
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefusedError } from '@/api/errors';
+import { refreshResources } from '@/services/queryCache';
+import { randomId } from '@/services/randomId';
+
+export interface WriteFailure {
+  /** Fit to show: the server's own words, or that it could not be reached. */
+  message: string;
+  /** Absent when the server could not be reached, so that a retry may help. */
+  refusal?: RefusalBody;
+}
+
+export interface Write<Input, Result> {
+  submit: (input: Input) => void;
+  pending: boolean;
+  result: Result | undefined;
+  failure: WriteFailure | null;
+  reset: () => void;
+}
+
+/**
+ * A request that changes something. Until the server has answered it, submitting the same input
+ * again carries the same idempotency key, so a retry after a lost reply doubles nothing.
+ */
+export function useWrite<Input, Result>(
+  write: (input: Input, idempotencyKey: string) => Promise<Result>,
+  onSuccess?: (result: Result, input: Input) => unknown,
+): Write<Input, Result> {
+  const { t } = useTranslation();
+  const unanswered = useRef(new Map<string, string>());
+  const { mutate, isPending, data, error, reset } = useMutation({
+    mutationFn: async (input: Input) => {
+      const fingerprint = JSON.stringify([input]);
+      const key = unanswered.current.get(fingerprint) ?? randomId();
+      unanswered.current.set(fingerprint, key);
+      try {
+        const result = await write(input, key);
+        unanswered.current.delete(fingerprint);
+        return result;
+      } catch (failure) {
+        if (failure instanceof RefusedError) unanswered.current.delete(fingerprint);
+        // The write may have gone through, and if the server is away the offline banner should say so.
+        else void refreshResources();
+        throw failure;
+      }
+    },
+    onSuccess,
+  });
+  const refusal = error instanceof RefusedError ? error.refusal : undefined;
+  const failure = error && { message: refusal?.message ?? t('common.unreachable'), refusal };
+  return { submit: mutate, pending: isPending, result: data, failure, reset };
+}

@@ -1,0 +1,3 @@
+export const banquet = {
+  title: '宴会予約',
+};

@@ -1,0 +1,3 @@
+export const stamps = {
+  title: 'スタンプ',
+};

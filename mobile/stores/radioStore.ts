@@ -1,0 +1,3 @@
+import { create } from 'zustand';
+
+export const useRadioStore = create<{ connected: boolean }>(() => ({ connected: true }));
