@@ -15,13 +15,12 @@ const TABS = [
   { name: 'more', icon: 'menu' },
 ] as const;
 
-export const unstable_settings = { anchor: 'coupons' };
-
 export default function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
+      initialRouteName="coupons"
       backBehavior="initialRoute"
       screenOptions={{
         headerShown: false,
