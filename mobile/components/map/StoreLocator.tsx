@@ -1,0 +1,35 @@
+import type { Store } from '@restaurant-coupon/core/contract/catalog';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { colors } from '@/constants/colors';
+import { radius } from '@/constants/layout';
+import { storePin } from '@/utils/mapPins';
+import { MapCanvas } from './MapCanvas';
+
+/** The browser's map has no streets, so it stands back until towns come into view. */
+const RADIUS_KM = Platform.OS === 'web' ? 3 : 0.25;
+
+/** A still map of where one store is. */
+export function StoreLocator({ store }: { store: Store }): ReactElement {
+  const { t } = useTranslation();
+  const frame = useMemo(() => ({ center: store, radiusKm: RADIUS_KM }), [store]);
+  const pins = useMemo(() => [storePin(store, false)], [store]);
+  return (
+    <View style={styles.picture}>
+      <MapCanvas label={t('stores.mapOf', { store: store.name })} frame={frame} pins={pins} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    height: 152,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+});

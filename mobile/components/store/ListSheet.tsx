@@ -1,0 +1,93 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+import { IconButton } from '@/components/ui/IconButton';
+import { colors } from '@/constants/colors';
+import { GUTTER, radius, spacing } from '@/constants/layout';
+
+const STOPS = ['peek', 'half', 'full'] as const;
+export type Stop = (typeof STOPS)[number];
+
+export const SHEET_HEAD_HEIGHT = 72;
+
+interface Props {
+  stop: Stop;
+  heights: Record<Stop, number>;
+  /** Follows the sheet's top edge. */
+  top: SharedValue<number>;
+  heading: ReactNode;
+  onStop: (stop: Stop) => void;
+  children: ReactNode;
+}
+
+// The sheet takes its handle as a component, which would be remounted if it closed over props.
+const HeadContent = createContext<ReactNode>(null);
+
+function Head(): ReactElement {
+  return (
+    <View testID="store-sheet-head" style={styles.head}>
+      <View style={styles.grip} />
+      <View style={styles.headLine}>{use(HeadContent)}</View>
+    </View>
+  );
+}
+
+/** Dragged by its head, so the list scrolls at every height and can be read beside the map. */
+export function ListSheet({ stop, heights, top, heading, onStop, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const sheet = useRef<BottomSheet>(null);
+  const { peek, half, full } = heights;
+  const snapPoints = useMemo(() => [peek, half, full], [peek, half, full]);
+  useEffect(() => sheet.current?.snapToIndex(STOPS.indexOf(stop)), [stop]);
+
+  const expanded = stop === 'full';
+  const head = (
+    <>
+      {heading}
+      <IconButton
+        icon={expanded ? 'map-outline' : 'list'}
+        color="primary"
+        label={t(expanded ? 'stores.collapseList' : 'stores.expandList')}
+        onPress={() => onStop(expanded ? 'half' : 'full')}
+      />
+    </>
+  );
+
+  return (
+    <HeadContent value={head}>
+      <BottomSheet
+        ref={sheet}
+        index={STOPS.indexOf('half')}
+        snapPoints={snapPoints}
+        animatedPosition={top}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        enableContentPanningGesture={false}
+        enableOverDrag={false}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        handleComponent={Head}
+        backgroundComponent={null}
+        onChange={(index) => onStop(STOPS[index] ?? stop)}
+        style={styles.sheet}
+      >
+        <View style={{ height: full - SHEET_HEAD_HEIGHT }}>{children}</View>
+      </BottomSheet>
+    </HeadContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    backgroundColor: colors.background,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    boxShadow: '0 -2px 10px rgba(0, 0, 0, 0.12)',
+  },
+  head: { borderBottomColor: colors.border, borderBottomWidth: 1, height: SHEET_HEAD_HEIGHT },
+  grip: { alignSelf: 'center', backgroundColor: colors.border, borderRadius: radius.pill, height: 5, marginTop: 6, width: 40 },
+  headLine: { alignItems: 'center', flex: 1, flexDirection: 'row', paddingLeft: GUTTER, paddingRight: spacing.xs },
+});
