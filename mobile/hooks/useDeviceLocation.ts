@@ -16,7 +16,11 @@ const DRIFT_KM = 0.03;
 
 /** The device's position, in memory only. It is looked up again at each return to the app. */
 export function useDeviceLocation(): DeviceLocation {
-  const [state, setState] = useState<LocationReport & { locating: boolean }>({ point: null, problem: null, locating: true });
+  const [state, setState] = useState<LocationReport & { locating: boolean }>({
+    point: null,
+    problem: null,
+    locating: true,
+  });
   const latestLook = useRef(0);
 
   const look = useCallback((ask: Asking) => {

@@ -29,7 +29,10 @@ export function useMapCamera({ mapped, origin, question, composing }: StoreFinde
   const [detour, setDetour] = useState<{ home: Frame; frame: Frame; selectedId?: string }>();
   const { frame, selectedId } = detour?.home === home ? detour : { frame: home, selectedId: undefined };
   const { listings } = scene.mapped;
-  const selected = useMemo(() => listings.find(({ store }) => store.id === selectedId)?.store ?? null, [listings, selectedId]);
+  const selected = useMemo(
+    () => listings.find(({ store }) => store.id === selectedId)?.store ?? null,
+    [listings, selectedId],
+  );
 
   const showsAllJapan = scene.origin === null && scene.mapped.kind !== 'names';
   return {

@@ -62,7 +62,10 @@ export function useStoreFinder(stores: readonly Store[]): StoreFinder {
   const [filters, setFilters] = useState<readonly StoreFilter[]>([]);
   const [composing, setComposing] = useState(false);
   // The diner's own choice outranks the device, so a late fix never overrides a search.
-  const [choice, setChoice] = useState<{ origin: Origin | null; serial: number }>({ origin: null, serial: 0 });
+  const [choice, setChoice] = useState<{ origin: Origin | null; serial: number }>({
+    origin: null,
+    serial: 0,
+  });
 
   const origin = useMemo((): Origin | null => {
     if (choice.origin) return choice.origin;
@@ -71,10 +74,18 @@ export function useStoreFinder(stores: readonly Store[]): StoreFinder {
   }, [choice.origin, location.point, lastPlace]);
 
   const query = field.spent ? '' : field.text.trim();
-  const { around, named } = useStoreResults({ stores, origin: origin?.point ?? null, filters, now, query, composing });
+  const { around, named } = useStoreResults({
+    stores,
+    origin: origin?.point ?? null,
+    filters,
+    now,
+    query,
+    composing,
+  });
   const namesMatch = named !== null && named.listings.length > 0;
 
-  const choose = (chosen: Origin | null): void => setChoice(({ serial }) => ({ origin: chosen, serial: serial + 1 }));
+  const choose = (chosen: Origin | null): void =>
+    setChoice(({ serial }) => ({ origin: chosen, serial: serial + 1 }));
   const stopComposing = (): void => {
     Keyboard.dismiss();
     setComposing(false);

@@ -50,7 +50,10 @@ export function useStoreResults(question: Question): { around: Results; named: R
   const now = filters.includes('openNow') ? question.now : 0;
   const passes = useMemo(() => passesAll(filters, { now, starredIds }), [filters, now, starredIds]);
 
-  const around = useMemo(() => resultsAround(stores, origin, passes, starsOnly), [stores, origin, passes, starsOnly]);
+  const around = useMemo(
+    () => resultsAround(stores, origin, passes, starsOnly),
+    [stores, origin, passes, starsOnly],
+  );
   const searching = composing || query !== '';
   const search = useMemo(
     () => (searching ? indexNames(byDistance(stores.filter(passes), origin)) : null),

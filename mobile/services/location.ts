@@ -33,7 +33,9 @@ function refusal({ canAskAgain }: Location.LocationPermissionResponse): Location
   return canAskAgain ? 'denied' : 'blocked';
 }
 
-async function permission(ask: 'firstTime' | 'again' | 'never'): Promise<Location.LocationPermissionResponse> {
+async function permission(
+  ask: 'firstTime' | 'again' | 'never',
+): Promise<Location.LocationPermissionResponse> {
   const current = await Location.getForegroundPermissionsAsync();
   const neverAsked = current.status === Location.PermissionStatus.UNDETERMINED;
   const asks = !current.granted && (ask === 'again' || (ask === 'firstTime' && neverAsked));
@@ -49,11 +51,15 @@ export async function locate(ask: Asking, report: (latest: LocationReport) => vo
   try {
     if (!(await Location.hasServicesEnabledAsync())) return report({ point: null, problem: 'off' });
     const allowed = await permission(ask);
-    if (allowed.status !== Location.PermissionStatus.GRANTED) return report({ point: null, problem: refusal(allowed) });
+    if (allowed.status !== Location.PermissionStatus.GRANTED)
+      return report({ point: null, problem: refusal(allowed) });
 
     const rough = allowed.ios?.accuracy === 'reduced' || allowed.android?.accuracy === 'coarse';
     const reportFix = ({ coords }: Location.LocationObject): void => {
-      latest = { point: { lat: coords.latitude, lng: coords.longitude }, problem: rough ? 'approximate' : null };
+      latest = {
+        point: { lat: coords.latitude, lng: coords.longitude },
+        problem: rough ? 'approximate' : null,
+      };
       report(latest);
     };
     timer = setTimeout(() => report(latest), FIX_TIMEOUT);

@@ -1,6 +1,6 @@
 import type { Store } from '@restaurant-coupon/core/contract/catalog';
 import { plainNumber } from '@restaurant-coupon/core/text/typedNumber';
-import { canOpenURL, openURL } from 'expo-linking';
+import { canOpenURL } from 'expo-linking';
 import { Linking, Platform } from 'react-native';
 import { chain } from '@/constants/chain';
 import { i18n } from '@/locales/i18n';
@@ -12,9 +12,8 @@ export function dialledNumber(phone: string): string {
 }
 
 async function open(url: string): Promise<void> {
-  // In a browser expo-linking replaces the page, and React Native's opens a new tab.
-  const opening = Platform.OS === 'web' ? Linking.openURL(url) : openURL(url);
-  await opening.catch(() => showToast(i18n.t('stores.cannotOpen')));
+  // React Native's opens a new tab in a browser, where expo-linking's would replace the app.
+  await Linking.openURL(url).catch(() => showToast(i18n.t('stores.cannotOpen')));
 }
 
 export function callStore({ phone }: Store): Promise<void> {
@@ -40,7 +39,13 @@ function carNavigationPage(): string {
 /** Hands the store to the companion app, or opens that app's store page when it is not installed. */
 export async function sendToCarNavigation(store: Store, title: string): Promise<void> {
   const { scheme, link, appName } = chain.carNavigation;
-  const values: Record<string, string | number> = { lat: store.lat, lng: store.lng, appName, title, tel: dialledNumber(store.phone) };
+  const values: Record<string, string | number> = {
+    lat: store.lat,
+    lng: store.lng,
+    appName,
+    title,
+    tel: dialledNumber(store.phone),
+  };
   const filled = link.replace(/\{(\w+)\}/g, (_, name: string) => encodeURIComponent(values[name] ?? ''));
   const url = `${scheme}://${filled}`;
   // A browser says yes to every scheme.

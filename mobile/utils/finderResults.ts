@@ -26,8 +26,14 @@ export function placeOrigin(place: Place): Origin {
 }
 
 /** What to list while no name is being searched. */
-export function resultsAround(stores: readonly Store[], origin: Point | null, passes: StoreTest, nationwide: boolean): Results {
-  if (!origin || nationwide) return { kind: 'everywhere', listings: byDistance(stores.filter(passes), origin) };
+export function resultsAround(
+  stores: readonly Store[],
+  origin: Point | null,
+  passes: StoreTest,
+  nationwide: boolean,
+): Results {
+  if (!origin || nationwide)
+    return { kind: 'everywhere', listings: byDistance(stores.filter(passes), origin) };
   const listings = nearby(stores, origin, passes);
   if (listings.length > 0) return { kind: 'nearby', listings };
   return { kind: 'beyond', listings: byDistance(stores.filter(passes), origin).slice(0, NEAREST_BEYOND) };

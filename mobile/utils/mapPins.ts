@@ -44,14 +44,19 @@ function fanOut(stores: Store[], center: Point): StorePin[] {
 
 /** The pins to draw for these stores in any view. The selected store always has a pin of its own. */
 export function clusterStores(stores: readonly Store[]): (view: MapView, selected: Store | null) => Pin[] {
-  const index = new Supercluster<{ store: Store }>({ radius: PIN_SPACING, extent: 256, maxZoom: FAN_ZOOM }).load(
+  const index = new Supercluster<{ store: Store }>({
+    radius: PIN_SPACING,
+    extent: 256,
+    maxZoom: FAN_ZOOM,
+  }).load(
     stores.map((store) => ({
       type: 'Feature',
       geometry: { type: 'Point', coordinates: [store.lng, store.lat] },
       properties: { store },
     })),
   );
-  const membersOf = (id: number): Store[] => index.getLeaves(id, Infinity).map((leaf) => leaf.properties.store);
+  const membersOf = (id: number): Store[] =>
+    index.getLeaves(id, Infinity).map((leaf) => leaf.properties.store);
 
   return (view, selected) => {
     const zoom = Math.min(Math.round(view.zoom), FAN_ZOOM);
@@ -59,10 +64,17 @@ export function clusterStores(stores: readonly Store[]): (view: MapView, selecte
     const pins = index.getClusters([from.lng, from.lat, to.lng, to.lat], zoom).flatMap<Pin>((feature) => {
       const [lng = 0, lat = 0] = feature.geometry.coordinates;
       const point = { lat, lng };
-      if ('store' in feature.properties) return storePin((feature.properties as { store: Store }).store, false);
+      if ('store' in feature.properties)
+        return storePin((feature.properties as { store: Store }).store, false);
       const { cluster_id: id, point_count: count } = feature.properties;
       if (zoom === FAN_ZOOM) return fanOut(membersOf(id), point);
-      return { kind: 'cluster', key: `cluster:${lat}:${lng}:${count}`, point, count, opened: () => frameOver(membersOf(id), FANNED_RADIUS_KM) };
+      return {
+        kind: 'cluster',
+        key: `cluster:${lat}:${lng}:${count}`,
+        point,
+        count,
+        opened: () => frameOver(membersOf(id), FANNED_RADIUS_KM),
+      };
     });
     if (!selected) return pins;
     const chosen = storePin(selected, true);

@@ -1,5 +1,18 @@
-import { clockTime, MINUTES_PER_DAY, type MinuteSpan, type OpenStatus } from '@restaurant-coupon/core/stores/hours';
-import { DAY, HOUR, type Instant, japanClock, japanDate, japanTimeOfDay, startOfDate } from '@restaurant-coupon/core/time/japanTime';
+import {
+  clockTime,
+  MINUTES_PER_DAY,
+  type MinuteSpan,
+  type OpenStatus,
+} from '@restaurant-coupon/core/stores/hours';
+import {
+  DAY,
+  HOUR,
+  type Instant,
+  japanClock,
+  japanDate,
+  japanTimeOfDay,
+  startOfDate,
+} from '@restaurant-coupon/core/time/japanTime';
 import type { TFunction } from 'i18next';
 import type { ColorName } from '@/constants/colors';
 import type { Formats } from './format';
@@ -21,7 +34,12 @@ export function distanceText(km: number): string {
   return `${km < 99.95 ? km.toFixed(1) : Math.round(km)} km`;
 }
 
-export function statusWording(status: OpenStatus, now: Instant, t: TFunction, format: Formats): StatusWording {
+export function statusWording(
+  status: OpenStatus,
+  now: Instant,
+  t: TFunction,
+  format: Formats,
+): StatusWording {
   const when = (instant: Instant): string => {
     const time = japanTimeOfDay(instant);
     const days = (startOfDate(japanDate(instant)) - startOfDate(japanDate(now))) / DAY;
@@ -35,10 +53,17 @@ export function statusWording(status: OpenStatus, now: Instant, t: TFunction, fo
     case 'alwaysOpen':
       return { state: t('stores.allDay'), change: '', color: 'primary' };
     case 'closed':
-      return { state: t('stores.closed'), change: t('stores.opens', { time: when(status.opensAt) }), color: 'danger' };
+      return {
+        state: t('stores.closed'),
+        change: t('stores.opens', { time: when(status.opensAt) }),
+        color: 'danger',
+      };
     case 'open': {
       const left = status.closesAt - now;
-      const time = left < SAME_SITTING ? japanTimeOfDay(status.closesAt).replace('00:00', '24:00') : when(status.closesAt);
+      const time =
+        left < SAME_SITTING
+          ? japanTimeOfDay(status.closesAt).replace('00:00', '24:00')
+          : when(status.closesAt);
       const change = t('stores.until', { time });
       return left <= HOUR / 2
         ? { state: t('stores.closingSoon'), change, color: 'warning' }

@@ -22,7 +22,10 @@ function toRegion(frame: Frame): Region {
 }
 
 function toView({ latitude, longitude, latitudeDelta, longitudeDelta }: Region, width: number): MapView {
-  const corner = (side: number): Point => ({ lat: latitude + side * latitudeDelta, lng: longitude + side * longitudeDelta });
+  const corner = (side: number): Point => ({
+    lat: latitude + side * latitudeDelta,
+    lng: longitude + side * longitudeDelta,
+  });
   return viewBetween(corner(-0.5), corner(0.5), width);
 }
 
@@ -54,7 +57,15 @@ function PinMarker({ pin, handlers }: { pin: Pin } & Pick<MapCanvasProps, 'handl
 }
 
 /** Apple Maps on iOS and Google Maps on Android. */
-export function MapCanvas({ label, frame, pins, covered, origin, user, handlers }: MapCanvasProps): ReactElement {
+export function MapCanvas({
+  label,
+  frame,
+  pins,
+  covered,
+  origin,
+  user,
+  handlers,
+}: MapCanvasProps): ReactElement {
   const map = useRef<NativeMap>(null);
   const [ready, setReady] = useState(false);
   const [width, setWidth] = useState(0);
@@ -93,7 +104,14 @@ export function MapCanvas({ label, frame, pins, covered, origin, user, handlers 
         if (nativeEvent.action !== 'marker-press') handlers?.onGroundPress();
       }}
     >
-      {origin && <Circle center={toLatLng(origin)} radius={NEARBY_KM * 1000} strokeColor={colors.accent} strokeWidth={2} />}
+      {origin && (
+        <Circle
+          center={toLatLng(origin)}
+          radius={NEARBY_KM * 1000}
+          strokeColor={colors.accent}
+          strokeWidth={2}
+        />
+      )}
       {pins.map((pin) => (
         <PinMarker key={pin.key} pin={pin} handlers={handlers} />
       ))}

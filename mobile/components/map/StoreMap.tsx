@@ -29,7 +29,15 @@ function hasStrayed(view: MapView, searched: readonly Point[]): boolean {
   return view.radiusKm < WIDEST_AREA_KM && searched.every((point) => distanceKm(point, view.center) > slack);
 }
 
-export function StoreMap({ camera, origin, user, covered, onSelect, onOpen, onSearchArea }: Props): ReactElement {
+export function StoreMap({
+  camera,
+  origin,
+  user,
+  covered,
+  onSelect,
+  onOpen,
+  onSearchArea,
+}: Props): ReactElement {
   const { listings, frame, searched, selected, moveTo } = camera;
   const { t } = useTranslation();
   // A view reported before the latest move says nothing of where the diner is looking.

@@ -23,7 +23,12 @@ export function HoursTable({ store, now }: { store: Store; now: Instant }): Reac
         const spans = spansOn(store.hours, weekday).map((span) => spanText(span, t));
         const variant = weekday === today ? 'bodyStrong' : 'body';
         return (
-          <View key={weekday} accessible testID={`store-hours-${weekday}`} style={[styles.day, weekday === today && styles.today]}>
+          <View
+            key={weekday}
+            accessible
+            testID={`store-hours-${weekday}`}
+            style={[styles.day, weekday === today && styles.today]}
+          >
             <Text variant={variant} style={styles.weekday}>
               {format.weekday(weekday)}
             </Text>
@@ -39,7 +44,13 @@ export function HoursTable({ store, now }: { store: Store; now: Instant }): Reac
 }
 
 const styles = StyleSheet.create({
-  day: { borderRadius: radius.md, flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 6 },
+  day: {
+    borderRadius: radius.md,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+  },
   today: { backgroundColor: colors.tint },
   weekday: { minWidth: 40 },
   spans: { flex: 1 },

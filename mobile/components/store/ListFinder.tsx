@@ -22,7 +22,12 @@ export function ListFinder({ stores }: { stores: readonly Store[] }): ReactEleme
       </View>
       <View style={styles.heading}>
         <ResultsHeading finder={finder} />
-        <IconButton icon="navigate-outline" color="primary" label={t('stores.recentre')} onPress={finder.recentre} />
+        <IconButton
+          icon="navigate-outline"
+          color="primary"
+          label={t('stores.recentre')}
+          onPress={finder.recentre}
+        />
       </View>
       <StoreList
         finder={finder}

@@ -88,6 +88,19 @@ const styles = StyleSheet.create({
     boxShadow: '0 -2px 10px rgba(0, 0, 0, 0.12)',
   },
   head: { borderBottomColor: colors.border, borderBottomWidth: 1, height: SHEET_HEAD_HEIGHT },
-  grip: { alignSelf: 'center', backgroundColor: colors.border, borderRadius: radius.pill, height: 5, marginTop: 6, width: 40 },
-  headLine: { alignItems: 'center', flex: 1, flexDirection: 'row', paddingLeft: GUTTER, paddingRight: spacing.xs },
+  grip: {
+    alignSelf: 'center',
+    backgroundColor: colors.border,
+    borderRadius: radius.pill,
+    height: 5,
+    marginTop: 6,
+    width: 40,
+  },
+  headLine: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    paddingLeft: GUTTER,
+    paddingRight: spacing.xs,
+  },
 });

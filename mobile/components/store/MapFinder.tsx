@@ -48,7 +48,11 @@ export function MapFinder({ stores }: { stores: readonly Store[] }): ReactElemen
         style={styles.page}
         onLayout={({ nativeEvent }) => setHeight((known) => nativeEvent.layout.height || known)}
       >
-        <View style={styles.bar} onLayout={({ nativeEvent }) => setBarHeight((known) => nativeEvent.layout.height || known)}>
+        <View
+          testID="store-search-bar"
+          style={styles.bar}
+          onLayout={({ nativeEvent }) => setBarHeight((known) => nativeEvent.layout.height || known)}
+        >
           <SearchBar finder={finder} />
         </View>
         {measured && (

@@ -13,7 +13,13 @@ export function MyStoreRow({ store }: { store: Store }): ReactElement {
       icon={mine ? 'home' : 'home-outline'}
       label={t(mine ? 'stores.isMyStore' : 'stores.setMyStore')}
       detail={t(mine ? 'stores.tapToUnset' : 'coupons.chooseMyStoreHint')}
-      right={<Icon name={mine ? 'checkmark-circle' : 'ellipse-outline'} size="lg" color={mine ? 'primary' : 'inputBorder'} />}
+      right={
+        <Icon
+          name={mine ? 'checkmark-circle' : 'ellipse-outline'}
+          size="lg"
+          color={mine ? 'primary' : 'inputBorder'}
+        />
+      }
       onPress={() => setMyStore(mine ? null : store)}
     />
   );

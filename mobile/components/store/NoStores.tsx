@@ -17,6 +17,13 @@ export function NoStores({ finder }: { finder: StoreFinder }): ReactElement | nu
     const action = { label: t('stores.clearFilters'), onPress: () => finder.setFilters([]) };
     return <ListNote {...note} body={t(listed ? 'stores.nearestInstead' : whyNone)} action={action} />;
   }
-  if (results.kind !== 'names') return <ListNote {...note} body={listed ? t('stores.nearestInstead') : undefined} />;
-  return <ListNote {...note} body={t('stores.noneHint')} action={{ label: t('stores.startOver'), onPress: finder.clearText }} />;
+  if (results.kind !== 'names')
+    return <ListNote {...note} body={listed ? t('stores.nearestInstead') : undefined} />;
+  return (
+    <ListNote
+      {...note}
+      body={t('stores.noneHint')}
+      action={{ label: t('stores.startOver'), onPress: finder.clearText }}
+    />
+  );
 }

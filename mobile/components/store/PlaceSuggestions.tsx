@@ -24,7 +24,10 @@ function PlaceRows({ places, finder }: { places: Place[]; finder: StoreFinder })
           key={`${place.label}:${place.lat}:${place.lng}`}
           icon={place.kind === 'station' ? 'train-outline' : 'location-outline'}
           label={place.label}
-          detail={[t(`stores.kind_${place.kind}`), ...(here ? [distanceText(distanceKm(here, place))] : [])].join(' · ')}
+          detail={[
+            t(`stores.kind_${place.kind}`),
+            ...(here ? [distanceText(distanceKm(here, place))] : []),
+          ].join(' · ')}
           onPress={() => finder.choosePlace(place)}
         />
       ))}
@@ -71,7 +74,9 @@ export function PlaceSuggestions({ finder }: { finder: StoreFinder }): ReactElem
       );
     }
     case 'tooLong':
-      return <ListNote icon="alert-circle-outline" title={t('stores.tooLong', { limit: MAX_QUERY_LENGTH })} />;
+      return (
+        <ListNote icon="alert-circle-outline" title={t('stores.tooLong', { limit: MAX_QUERY_LENGTH })} />
+      );
     case 'failed':
       return (
         <ListNote
@@ -96,6 +101,13 @@ export function PlaceSuggestions({ finder }: { finder: StoreFinder }): ReactElem
 
 const styles = StyleSheet.create({
   ruled: { borderBottomColor: colors.border, borderBottomWidth: 1 },
-  strip: { alignItems: 'center', backgroundColor: colors.surface, flexDirection: 'row', minHeight: TOUCH_TARGET, paddingHorizontal: GUTTER, paddingVertical: spacing.xs },
+  strip: {
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    flexDirection: 'row',
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: GUTTER,
+    paddingVertical: spacing.xs,
+  },
   words: { flex: 1 },
 });

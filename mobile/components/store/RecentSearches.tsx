@@ -22,7 +22,12 @@ export function RecentSearches({ onChoose }: { onChoose: StoreFinder['repeat'] }
         <Button label={t('stores.clearRecent')} variant="plain" compact onPress={clear} />
       </View>
       {recent.map((search) => (
-        <Row key={search.text} icon={search.place ? 'location-outline' : 'search'} label={search.text} onPress={() => onChoose(search)} />
+        <Row
+          key={search.text}
+          icon={search.place ? 'location-outline' : 'search'}
+          label={search.text}
+          onPress={() => onChoose(search)}
+        />
       ))}
     </View>
   );

@@ -12,7 +12,9 @@ function titleOf({ results, origin, query, filters }: StoreFinder, t: TFunction)
   if (filters.includes('starred')) return t('stores.starredStores');
   if (!origin) return t('stores.everywhere');
   if (origin.kind !== 'place') return t(origin.kind === 'device' ? 'stores.nearYou' : 'stores.nearArea');
-  return t(origin.place.approximate ? 'stores.aroundPlace' : 'stores.nearPlace', { place: origin.place.label });
+  return t(origin.place.approximate ? 'stores.aroundPlace' : 'stores.nearPlace', {
+    place: origin.place.label,
+  });
 }
 
 function summaryOf({ results, origin, location, followsDevice, lookup }: StoreFinder, t: TFunction): string {
@@ -24,7 +26,10 @@ function summaryOf({ results, origin, location, followsDevice, lookup }: StoreFi
   if (results.kind === 'beyond') return t('stores.noneWithin', { km: NEARBY_KM });
   if (results.kind === 'nearby') return t('stores.countWithin', { count, km: NEARBY_KM });
   if (!origin || count === 0) return t('stores.countAll', { count });
-  const from = origin.kind === 'place' ? origin.place.name : t(origin.kind === 'device' ? 'stores.fromYou' : 'stores.fromArea');
+  const from =
+    origin.kind === 'place'
+      ? origin.place.name
+      : t(origin.kind === 'device' ? 'stores.fromYou' : 'stores.fromArea');
   return t('stores.countFrom', { count, origin: from });
 }
 

@@ -26,12 +26,19 @@ export function SearchBar({ finder }: { finder: StoreFinder }): ReactElement {
 
   return (
     <>
-      <View role="search" style={[styles.field, composing && styles.focused]}>
+      <View style={[styles.field, composing && styles.focused]}>
         {composing ? (
-<IconButton icon="arrow-back" color="primary" label={t('stores.endSearch')} onPress={finder.stopComposing} />
-) : (
-<View style={styles.glass}><Icon name="search" color="textSecondary" /></View>
-)}
+          <IconButton
+            icon="arrow-back"
+            color="primary"
+            label={t('stores.endSearch')}
+            onPress={finder.stopComposing}
+          />
+        ) : (
+          <View style={styles.glass}>
+            <Icon name="search" color="textSecondary" />
+          </View>
+        )}
         <TextInput
           key={field.revision}
           ref={input}
@@ -51,7 +58,14 @@ export function SearchBar({ finder }: { finder: StoreFinder }): ReactElement {
           onSubmitEditing={finder.submit}
           style={styles.input}
         />
-        {field.text !== '' && <IconButton icon="close-circle" color="textSecondary" label={t('stores.clearText')} onPress={clear} />}
+        {field.text !== '' && (
+          <IconButton
+            icon="close-circle"
+            color="textSecondary"
+            label={t('stores.clearText')}
+            onPress={clear}
+          />
+        )}
       </View>
       <ScrollView
         horizontal
@@ -70,7 +84,9 @@ export function SearchBar({ finder }: { finder: StoreFinder }): ReactElement {
               label={t(`stores.${filter}`)}
               icon={FEATURE_ICONS[filter]}
               selected={on}
-              onPress={() => setFilters(on ? filters.filter((other) => other !== filter) : [...filters, filter])}
+              onPress={() =>
+                setFilters(on ? filters.filter((other) => other !== filter) : [...filters, filter])
+              }
             />
           );
         })}

@@ -11,7 +11,9 @@ import { FEATURE_ICONS, featuresOf } from './featureIcons';
 
 export function ServiceTags({ store }: { store: Store }): ReactElement | null {
   const { t } = useTranslation();
-  const tags = new Map<string, IconName>(featuresOf(store).map((feature) => [t(`stores.${feature}`), FEATURE_ICONS[feature]]));
+  const tags = new Map<string, IconName>(
+    featuresOf(store).map((feature) => [t(`stores.${feature}`), FEATURE_ICONS[feature]]),
+  );
   for (const service of store.services) {
     if (!KNOWN_SERVICES.some((known) => known === service)) tags.set(service, 'checkmark');
   }

@@ -21,7 +21,9 @@ export function StoreCoupons({ store, now }: { store: Store; now: Instant }): Re
   const [showAll, setShowAll] = useState(false);
   if (!regular) return null;
 
-  const usable = [...personal, ...regular].filter((offer) => usedAt(offer) === undefined && !isExcludedAt(offer.coupon, store.id));
+  const usable = [...personal, ...regular].filter(
+    (offer) => usedAt(offer) === undefined && !isExcludedAt(offer.coupon, store.id),
+  );
   const shown = showAll ? usable : usable.slice(0, FIRST_FEW);
   return (
     <Section title={t('stores.coupons')}>
@@ -34,7 +36,11 @@ export function StoreCoupons({ store, now }: { store: Store; now: Instant }): Re
         ))}
       </View>
       {shown.length < usable.length && (
-        <Button label={t('stores.allCoupons', { count: usable.length })} variant="secondary" onPress={() => setShowAll(true)} />
+        <Button
+          label={t('stores.allCoupons', { count: usable.length })}
+          variant="secondary"
+          onPress={() => setShowAll(true)}
+        />
       )}
     </Section>
   );

@@ -23,7 +23,13 @@ const NEVER_ANCHOR = { disabled: true };
 // In a browser any scroll counts as a drag, and the list scrolls itself at each keystroke.
 const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 
-export function StoreList({ finder, selectedId, hiddenHeight = 0, onOpen, onShowOnMap }: Props): ReactElement {
+export function StoreList({
+  finder,
+  selectedId,
+  hiddenHeight = 0,
+  onOpen,
+  onShowOnMap,
+}: Props): ReactElement {
   const list = useRef<FlashListRef<Listing>>(null);
   const { results, now, question, query, lookup } = finder;
   const showRecent = finder.composing && !query;
@@ -44,7 +50,13 @@ export function StoreList({ finder, selectedId, hiddenHeight = 0, onOpen, onShow
       data={results.listings}
       keyExtractor={({ store }) => store.id}
       renderItem={({ item }) => (
-        <StoreRow listing={item} now={now} selected={item.store.id === selectedId} onOpen={onOpen} onShowOnMap={onShowOnMap} />
+        <StoreRow
+          listing={item}
+          now={now}
+          selected={item.store.id === selectedId}
+          onOpen={onOpen}
+          onShowOnMap={onShowOnMap}
+        />
       )}
       ListHeaderComponent={
         <>

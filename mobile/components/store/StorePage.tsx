@@ -31,9 +31,20 @@ export function StorePage({ store }: { store: Store }): ReactElement {
   const footer = (
     <View style={styles.actions}>
       {canCall && (
-        <Button label={t('stores.call')} icon="call" variant="secondary" onPress={() => void callStore(store)} style={styles.action} />
+        <Button
+          label={t('stores.call')}
+          icon="call"
+          variant="secondary"
+          onPress={() => void callStore(store)}
+          style={styles.action}
+        />
       )}
-      <Button label={t('stores.route')} icon="navigate" onPress={() => void routeToStore(store)} style={styles.action} />
+      <Button
+        label={t('stores.route')}
+        icon="navigate"
+        onPress={() => void routeToStore(store)}
+        style={styles.action}
+      />
     </View>
   );
 
@@ -42,8 +53,14 @@ export function StorePage({ store }: { store: Store }): ReactElement {
       {canShowMap() && <StoreLocator store={store} />}
       <StoreSummary store={store} now={now} />
       <RowGroup>
-        {store.banquetEnabled && <Row icon="beer-outline" label={t('stores.banquet')} onPress={() => openBanquetForm(store)} />}
-        <Row icon="car-outline" label={t('stores.carNavigation')} onPress={() => void sendToCarNavigation(store, fullName)} />
+        {store.banquetEnabled && (
+          <Row icon="beer-outline" label={t('stores.banquet')} onPress={() => openBanquetForm(store)} />
+        )}
+        <Row
+          icon="car-outline"
+          label={t('stores.carNavigation')}
+          onPress={() => void sendToCarNavigation(store, fullName)}
+        />
         <MyStoreRow store={store} />
       </RowGroup>
       {store.hours.length > 0 && (

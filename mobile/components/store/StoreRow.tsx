@@ -28,13 +28,25 @@ interface Props {
   onShowOnMap: ((store: Store) => void) | undefined;
 }
 
-export function StoreRow({ listing: { store, km }, now, selected, onOpen, onShowOnMap }: Props): ReactElement {
+export function StoreRow({
+  listing: { store, km },
+  now,
+  selected,
+  onOpen,
+  onShowOnMap,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const status = useOpenStatus(store, now);
   const mine = useMyStore()?.id === store.id;
   const features = featuresOf(store);
   const distance = km === null ? '' : distanceText(km);
-  const spoken = [store.name, mine && t('coupons.myStore'), distance, `${status.state} ${status.change}`, store.address];
+  const spoken = [
+    store.name,
+    mine && t('coupons.myStore'),
+    distance,
+    `${status.state} ${status.change}`,
+    store.address,
+  ];
 
   const tile = (
     <>
@@ -53,14 +65,20 @@ export function StoreRow({ listing: { store, km }, now, selected, onOpen, onShow
     <View testID={`store-row-${store.id}`} style={[styles.row, selected && styles.selectedRow]}>
       <View style={styles.line}>
         {onShowOnMap ? (
-          <Touchable aria-label={t('stores.showOnMap', { store: store.name })} onPress={() => onShowOnMap(store)} style={styles.tile}>
+          <Touchable
+            aria-label={t('stores.showOnMap', { store: store.name })}
+            onPress={() => onShowOnMap(store)}
+            style={styles.tile}
+          >
             {tile}
           </Touchable>
         ) : (
           <View style={styles.tile}>{tile}</View>
         )}
         <Touchable
-          aria-label={[...spoken, ...features.map((feature) => t(`stores.${feature}`))].filter(Boolean).join(', ')}
+          aria-label={[...spoken, ...features.map((feature) => t(`stores.${feature}`))]
+            .filter(Boolean)
+            .join(', ')}
           onPress={() => onOpen(store)}
           style={styles.words}
         >
@@ -86,8 +104,20 @@ export function StoreRow({ listing: { store, km }, now, selected, onOpen, onShow
       </View>
       {selected && (
         <View style={styles.actions}>
-          <Button label={t('stores.route')} icon="navigate" compact onPress={() => void routeToStore(store)} style={styles.action} />
-          <Button label={t('stores.details')} variant="plain" compact onPress={() => onOpen(store)} style={[styles.action, styles.quietAction]} />
+          <Button
+            label={t('stores.route')}
+            icon="navigate"
+            compact
+            onPress={() => void routeToStore(store)}
+            style={styles.action}
+          />
+          <Button
+            label={t('stores.details')}
+            variant="plain"
+            compact
+            onPress={() => onOpen(store)}
+            style={[styles.action, styles.quietAction]}
+          />
         </View>
       )}
     </View>
@@ -100,16 +130,34 @@ const styles = StyleSheet.create({
   row: { borderBottomColor: colors.border, borderBottomWidth: 1 },
   selectedRow: { backgroundColor: colors.tint },
   line: { flexDirection: 'row' },
-  tile: { alignItems: 'center', gap: 2, minWidth: TILE_WIDTH, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  tile: {
+    alignItems: 'center',
+    gap: 2,
+    minWidth: TILE_WIDTH,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
   disc: { backgroundColor: colors.tint, borderRadius: radius.pill, padding: spacing.sm },
   selectedDisc: { backgroundColor: colors.star },
   words: { flex: 1, gap: 2, paddingRight: GUTTER, paddingVertical: spacing.md },
-  name: { alignItems: 'center', columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap', paddingRight: spacing.xxxl },
+  name: {
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingRight: spacing.xxxl,
+  },
   shrinking: { flexShrink: 1 },
   facts: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
   address: { flex: 1 },
   star: { position: 'absolute', right: spacing.xs, top: 2 },
-  actions: { flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.md, paddingLeft: TILE_WIDTH, paddingRight: GUTTER },
+  actions: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingBottom: spacing.md,
+    paddingLeft: TILE_WIDTH,
+    paddingRight: GUTTER,
+  },
   action: { flex: 1 },
   quietAction: { backgroundColor: colors.background },
 });

@@ -23,7 +23,9 @@ function isOffNemuro([lng = 0, lat = 0]: Position): boolean {
 
 /** Each island as steps of latitude and longitude, in thousandths of a degree. */
 function coastlines(): number[][] {
-  const world = createRequire(import.meta.url)('world-atlas/countries-10m.json') as Parameters<typeof feature>[0];
+  const world = createRequire(import.meta.url)('world-atlas/countries-10m.json') as Parameters<
+    typeof feature
+  >[0];
   const countries = feature(world, 'countries') as FeatureCollection<Polygon | MultiPolygon>;
   return countries.features
     .flatMap(({ id, geometry }) =>
@@ -40,9 +42,7 @@ function coastlines(): number[][] {
 }
 
 function signposted(reading: string): string {
-  const romaji = toRomaji(reading.replace(SUFFIX_READING, ''))
-    .replace(/o[ou]/g, 'o')
-    .replace(/uu/g, 'u');
+  const romaji = toRomaji(reading.replace(SUFFIX_READING, '')).replace(/o[ou]/g, 'o').replace(/uu/g, 'u');
   return romaji.charAt(0).toUpperCase() + romaji.slice(1);
 }
 
@@ -60,7 +60,9 @@ function firstZoom({ kind, name, population }: Area): number {
 /** Most important first, since an earlier label keeps its place against a later one. */
 function labels(): LabelRow[] {
   // Tokyo is the one great city that is not a municipality.
-  const tokyo = BUNDLED_AREAS.filter(({ name }) => name === '東京都').map((area) => row('東京', 'Tokyo', area, 0));
+  const tokyo = BUNDLED_AREAS.filter(({ name }) => name === '東京都').map((area) =>
+    row('東京', 'Tokyo', area, 0),
+  );
   const towns = BUNDLED_AREAS.filter(({ kind, approximate }) => kind !== 'prefecture' && !approximate)
     .sort((a, b) => firstZoom(a) - firstZoom(b) || b.population - a.population)
     .map((area) => row(area.name, signposted(area.reading), area, firstZoom(area)));

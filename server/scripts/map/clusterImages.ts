@@ -13,8 +13,13 @@ for (const least of [2, 3, 4, 5, 10, 20, 50, 100]) {
     <text x="22" y="26.5" text-anchor="middle" font-family="Helvetica, Arial, Liberation Sans, sans-serif"
       font-weight="700" font-size="${least < 100 ? 13 : 12}" fill="#fff">${label}</text>
   </svg>`;
-  for (const [scale, suffix] of [[1, ''], [3, '@3x']] as const) {
+  for (const [scale, suffix] of [
+    [1, ''],
+    [3, '@3x'],
+  ] as const) {
     const file = new URL(`../../../mobile/components/map/clusters/${least}${suffix}.png`, import.meta.url);
-    await sharp(Buffer.from(svg), { density: 72 * scale }).png({ palette: true }).toFile(fileURLToPath(file));
+    await sharp(Buffer.from(svg), { density: 72 * scale })
+      .png({ palette: true })
+      .toFile(fileURLToPath(file));
   }
 }

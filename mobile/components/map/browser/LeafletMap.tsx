@@ -49,10 +49,15 @@ export function LeafletMap(props: MapCanvasProps): ReactElement {
   const onPinPress = useEffectEvent((pin: Pin) => handlers?.onPinPress(pin));
   const onGroundPress = useEffectEvent(() => handlers?.onGroundPress());
   const moveTo = useEffectEvent((target: L.Map, bounds: L.LatLngBounds, animate: boolean) => {
-    const padding = { paddingTopLeft: L.point(0, covered.top), paddingBottomRight: L.point(0, covered.bottom) };
+    const padding = {
+      paddingTopLeft: L.point(0, covered.top),
+      paddingBottomRight: L.point(0, covered.bottom),
+    };
     target.stop().fitBounds(bounds, { ...padding, animate: animate && !still });
   });
-  const place = useEffectEvent((target: L.Map, animate: boolean) => moveTo(target, L.latLngBounds(cornersOf(frame)), animate));
+  const place = useEffectEvent((target: L.Map, animate: boolean) =>
+    moveTo(target, L.latLngBounds(cornersOf(frame)), animate),
+  );
 
   useEffect(() => {
     if (!element.current) return;
@@ -80,7 +85,10 @@ export function LeafletMap(props: MapCanvasProps): ReactElement {
   useEffect(() => removing(map && origin && drawOrigin(map, origin)), [map, origin]);
   useEffect(() => removing(map && user && drawUser(map, user, t('stores.here'))), [map, user, t]);
   useEffect(() => drawn?.showPins(pins, (count) => t('stores.cluster', { count })), [drawn, pins, t]);
-  useEffect(() => removing(map && drawLabels(map, { pins, origin, language })), [map, pins, origin, language, moves]);
+  useEffect(
+    () => removing(map && drawLabels(map, { pins, origin, language })),
+    [map, pins, origin, language, moves],
+  );
 
   const style = { ...THEME, '--covered': `${covered.bottom}px` } as CSSProperties;
   return (

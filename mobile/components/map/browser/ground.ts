@@ -20,7 +20,10 @@ function outlineOf(steps: number[]): L.LatLngTuple[] {
 function rounded(outline: L.LatLngTuple[]): L.LatLngTuple[] {
   return outline.flatMap(([lat, lng], index) => {
     const [nextLat, nextLng] = outline[(index + 1) % outline.length] ?? [lat, lng];
-    return [0.25, 0.75].map((part): L.LatLngTuple => [lat + (nextLat - lat) * part, lng + (nextLng - lng) * part]);
+    return [0.25, 0.75].map((part): L.LatLngTuple => [
+      lat + (nextLat - lat) * part,
+      lng + (nextLng - lng) * part,
+    ]);
   });
 }
 
@@ -60,14 +63,28 @@ export function createMap(element: HTMLElement, interactive: boolean): L.Map {
 
 export function drawOrigin(map: L.Map, origin: Point): L.Layer {
   const rings = RINGS_KM.map((km) =>
-    L.circle(origin, { radius: km * 1000, className: km === NEARBY_KM ? 'ring limit' : 'ring', interactive: false }),
+    L.circle(origin, {
+      radius: km * 1000,
+      className: km === NEARBY_KM ? 'ring limit' : 'ring',
+      interactive: false,
+    }),
   );
-  const cross = L.marker(origin, { icon: htmlIcon('origin', '', 12), interactive: false, keyboard: false, zIndexOffset: -2000 });
+  const cross = L.marker(origin, {
+    icon: htmlIcon('origin', '', 12),
+    interactive: false,
+    keyboard: false,
+    zIndexOffset: -2000,
+  });
   return L.layerGroup([...rings, cross]).addTo(map);
 }
 
 export function drawUser(map: L.Map, user: Point, label: string): L.Layer {
-  const dot = L.marker(user, { icon: htmlIcon('user', '', 18), interactive: false, keyboard: false, zIndexOffset: 500 }).addTo(map);
+  const dot = L.marker(user, {
+    icon: htmlIcon('user', '', 18),
+    interactive: false,
+    keyboard: false,
+    zIndexOffset: 500,
+  }).addTo(map);
   dot.getElement()?.setAttribute('role', 'img');
   dot.getElement()?.setAttribute('aria-label', label);
   return dot;

@@ -22,11 +22,27 @@ interface Scene {
 
 type Spots = (halfWidth: number) => L.PointTuple[];
 
-const aroundPlace: Spots = (half) => [[0, 0], [0, 14], [0, -14], [0, 30], [half + 24, 0], [-half - 24, 0], [0, -30]];
+const aroundPlace: Spots = (half) => [
+  [0, 0],
+  [0, 14],
+  [0, -14],
+  [0, 30],
+  [half + 24, 0],
+  [-half - 24, 0],
+  [0, -30],
+];
 
 /** Each kind's type size, the room it keeps clear, and the offsets it tries in turn. */
 const STYLES = {
-  store: { size: 11, room: 1, spots: (half) => [[half + 18, -24], [-half - 18, -24], [0, 10]] },
+  store: {
+    size: 11,
+    room: 1,
+    spots: (half) => [
+      [half + 18, -24],
+      [-half - 18, -24],
+      [0, 10],
+    ],
+  },
   ring: { size: 11, room: 1, spots: () => [[0, 0]] },
   city: { size: 13, room: 2, spots: aroundPlace },
   town: { size: 12, room: 7, spots: aroundPlace },
@@ -52,9 +68,16 @@ function candidates(map: L.Map, { pins, origin, language }: Scene): Label[] {
     .map(({ store, point }): Label => ({ text: store.name, point, style: 'store' }));
   const rings = RINGS_KM.flatMap((km): Label[] => {
     if (!origin || km / kmPerPoint({ center: origin, zoom }) < LEAST_RING_POINTS) return [];
-    return [km, -km].map((north) => ({ text: km < 1 ? `${km * 1000} m` : `${km} km`, point: moved(origin, north, 0), style: 'ring' }));
+    return [km, -km].map((north) => ({
+      text: km < 1 ? `${km * 1000} m` : `${km} km`,
+      point: moved(origin, north, 0),
+      style: 'ring',
+    }));
   });
-  const places = PLACES.filter(({ fromZoom }) => fromZoom <= zoom).map((place) => ({ ...place, text: place[language] }));
+  const places = PLACES.filter(({ fromZoom }) => fromZoom <= zoom).map((place) => ({
+    ...place,
+    text: place[language],
+  }));
   const bounds = map.getBounds().pad(0.3);
   return [...stores, ...rings, ...places].filter(({ point }) => bounds.contains(point));
 }

@@ -30,7 +30,12 @@ export function pinLayer(map: L.Map, interactive: boolean, onPress: (pin: Pin) =
     for (const pin of pins) {
       const marker =
         markers.get(pin.key) ??
-        L.marker(pin.point, { icon: iconOf(pin), interactive, keyboard: interactive, autoPanOnFocus: false }).addTo(map);
+        L.marker(pin.point, {
+          icon: iconOf(pin),
+          interactive,
+          keyboard: interactive,
+          autoPanOnFocus: false,
+        }).addTo(map);
       markers.set(pin.key, marker);
       const selected = pin.kind === 'store' && pin.selected;
       marker.setLatLng(pin.point).setZIndexOffset(selected ? 1000 : 0);
