@@ -64,10 +64,13 @@ test.describe('at Shinjuku', () => {
   test('Acceptance check 1: Nearby stores', async ({ page }) => {
     await expect(page.getByTestId('store-row-near')).toContainText('400 m');
     await expect(button(page, '東京都民の森店')).toHaveCount(0);
-    await button(page, '川口駅前店').click();
+    await button(page, '大久保駅前店').click();
+    await expect(
+      page.getByTestId('store-row-middle').getByRole('button', { name: 'Route' }),
+    ).toBeInViewport();
+    await button(page, 'Show 川口駅前店 on the map').click();
+    await expect(button(page, '川口駅前店')).toHaveAttribute('aria-pressed', 'true');
     await expect(page.getByTestId('store-row-far').getByRole('button', { name: 'Route' })).toBeInViewport();
-    await button(page, 'Show 渋谷店 on the map').click();
-    await expect(button(page, '渋谷店')).toHaveAttribute('aria-pressed', 'true');
     await expectAccessible(page);
   });
 
@@ -157,7 +160,7 @@ test.describe('at Shinjuku', () => {
     await page.mouse.up();
     await button(page, 'Search this area').click();
     await expect(seen(page, 'Near the map centre')).toBeVisible();
-    await expect.poll(async () => (await listed(page)).slice(0, 2)).toEqual(['far', 'outside']);
+    await expect.poll(async () => (await listed(page)).slice(0, 2)).toEqual(['middle', 'near']);
   });
 });
 

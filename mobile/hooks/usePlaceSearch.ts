@@ -28,7 +28,10 @@ export function usePlaceSearch(): PlaceSearch {
 
   const search: PlaceSearch['search'] = (query, onClear) => {
     cancel();
-    if (query.length > MAX_QUERY_LENGTH) return setLookup({ status: 'tooLong' });
+    if (query.length > MAX_QUERY_LENGTH) {
+      setLookup({ status: 'tooLong' });
+      return;
+    }
     running.current = new AbortController();
     const { signal } = running.current;
     setLookup({ status: 'searching' });

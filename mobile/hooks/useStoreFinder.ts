@@ -132,7 +132,10 @@ export function useStoreFinder(stores: readonly Store[]): StoreFinder {
       setField(({ revision }) => ({ text, spent: false, revision }));
     },
     submit: () => {
-      if (!namesMatch && field.text.trim()) return searchPlace();
+      if (!namesMatch && field.text.trim()) {
+        searchPlace();
+        return;
+      }
       rememberQuery();
       stopComposing();
     },

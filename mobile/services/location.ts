@@ -49,10 +49,15 @@ export async function locate(ask: Asking, report: (latest: LocationReport) => vo
   let latest: LocationReport = { point: null, problem: 'slow' };
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
-    if (!(await Location.hasServicesEnabledAsync())) return report({ point: null, problem: 'off' });
+    if (!(await Location.hasServicesEnabledAsync())) {
+      report({ point: null, problem: 'off' });
+      return;
+    }
     const allowed = await permission(ask);
-    if (allowed.status !== Location.PermissionStatus.GRANTED)
-      return report({ point: null, problem: refusal(allowed) });
+    if (allowed.status !== Location.PermissionStatus.GRANTED) {
+      report({ point: null, problem: refusal(allowed) });
+      return;
+    }
 
     const rough = allowed.ios?.accuracy === 'reduced' || allowed.android?.accuracy === 'coarse';
     const reportFix = ({ coords }: Location.LocationObject): void => {

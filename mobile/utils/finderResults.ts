@@ -18,8 +18,8 @@ export interface Results {
 }
 
 const NEAREST_BEYOND = 3;
-/** How many of the nearest stores the map opens on. */
-const FIRST_GLANCE = 6;
+/** How many of the nearest stores the map opens on. With more, a city centre opens as one cluster. */
+const FIRST_GLANCE = 3;
 
 export function placeOrigin(place: Place): Origin {
   return { kind: 'place', point: place, place };

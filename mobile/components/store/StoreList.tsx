@@ -38,11 +38,16 @@ export function StoreList({
     list.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
   }, [question, query, lookup, showRecent]);
 
-  const reveal = useEffectEvent((id: string | undefined) => {
+  const reveal = useEffectEvent(async (id: string | undefined) => {
     const index = results.listings.findIndex(({ store }) => store.id === id);
-    if (index >= 0) void list.current?.scrollToIndex({ index, animated: false });
+    if (index < 0) return;
+    await list.current?.scrollToIndex({ index, animated: false });
+    // That measures the rows, but stops short of the last few, since it does not count the footer.
+    const offset = list.current?.getLayout(index)?.y;
+    if (offset !== undefined)
+      list.current?.scrollToOffset({ offset, animated: false, skipFirstItemOffset: false });
   });
-  useEffect(() => reveal(selectedId), [selectedId]);
+  useEffect(() => void reveal(selectedId), [selectedId]);
 
   return (
     <FlashList

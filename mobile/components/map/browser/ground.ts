@@ -83,7 +83,7 @@ export function drawUser(map: L.Map, user: Point, label: string): L.Layer {
     icon: htmlIcon('user', '', 18),
     interactive: false,
     keyboard: false,
-    zIndexOffset: 500,
+    zIndexOffset: -1000,
   }).addTo(map);
   dot.getElement()?.setAttribute('role', 'img');
   dot.getElement()?.setAttribute('aria-label', label);

@@ -123,7 +123,7 @@ describe('location', () => {
     expect(screen.getByText(BANNER)).toBeTruthy();
     expect(location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
     await press('Allow');
-    expect(screen.getByText('Near you')).toBeTruthy();
+    expect(screen.getByTestId('store-row-shibuya')).toHaveTextContent(/270 m/);
   });
 
   it.each([
@@ -160,7 +160,7 @@ describe('location', () => {
     await wait();
     await act(async () => arrive(FIX));
     expect(map.props.showsUserLocation).toBe(true);
-    expect(screen.getByText('Near 大阪府大阪市')).toBeTruthy();
+    expect(screen.getByTestId('store-row-umeda')).toHaveTextContent(/1\.1 km/);
     expect(mockAnimate.mock.lastCall[0]).toMatchObject({ latitude: OSAKA.lat, longitude: OSAKA.lng });
   });
 });
