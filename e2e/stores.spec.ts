@@ -68,7 +68,7 @@ test.describe('at Shinjuku', () => {
     await expect(
       page.getByTestId('store-row-middle').getByRole('button', { name: 'Route' }),
     ).toBeInViewport();
-    await button(page, 'Show 川口駅前店 on the map').click();
+    await button(page, /Show 川口駅前店 on the map/).click();
     await expect(button(page, '川口駅前店')).toHaveAttribute('aria-pressed', 'true');
     await expect(page.getByTestId('store-row-far').getByRole('button', { name: 'Route' })).toBeInViewport();
     await expectAccessible(page);

@@ -40,13 +40,6 @@ export function StoreRow({
   const mine = useMyStore()?.id === store.id;
   const features = featuresOf(store);
   const distance = km === null ? '' : distanceText(km);
-  const spoken = [
-    store.name,
-    mine && t('coupons.myStore'),
-    distance,
-    `${status.state} ${status.change}`,
-    store.address,
-  ];
 
   const tile = (
     <>
@@ -66,7 +59,7 @@ export function StoreRow({
       <View style={styles.line}>
         {onShowOnMap ? (
           <Touchable
-            aria-label={t('stores.showOnMap', { store: store.name })}
+            aria-label={`${distance} ${t('stores.showOnMap', { store: store.name })}`.trim()}
             onPress={() => onShowOnMap(store)}
             style={styles.tile}
           >
@@ -75,13 +68,7 @@ export function StoreRow({
         ) : (
           <View style={styles.tile}>{tile}</View>
         )}
-        <Touchable
-          aria-label={[...spoken, ...features.map((feature) => t(`stores.${feature}`))]
-            .filter(Boolean)
-            .join(', ')}
-          onPress={() => onOpen(store)}
-          style={styles.words}
-        >
+        <Touchable onPress={() => onOpen(store)} style={styles.words}>
           <View style={styles.name}>
             <Text variant="bodyStrong" style={styles.shrinking}>
               {store.name}
@@ -94,7 +81,9 @@ export function StoreRow({
               {store.address}
             </Text>
             {features.map((feature) => (
-              <Icon key={feature} name={FEATURE_ICONS[feature]} size="sm" color="textSecondary" />
+              <View key={feature} role="img" aria-label={t(`stores.${feature}`)}>
+                <Icon name={FEATURE_ICONS[feature]} size="sm" color="textSecondary" />
+              </View>
             ))}
           </View>
         </Touchable>

@@ -53,7 +53,8 @@ export function LeafletMap(props: MapCanvasProps): ReactElement {
       paddingTopLeft: L.point(0, covered.top),
       paddingBottomRight: L.point(0, covered.bottom),
     };
-    target.stop().fitBounds(bounds, { ...padding, animate: animate && !still });
+    // A flight can be interrupted, whereas fitBounds is ignored while an earlier zoom is still playing.
+    target.flyToBounds(bounds, { ...padding, duration: 0.4, animate: animate && !still });
   });
   const place = useEffectEvent((target: L.Map, animate: boolean) =>
     moveTo(target, L.latLngBounds(cornersOf(frame)), animate),
