@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { couponSchema, newsItemSchema } from '@restaurant-coupon/core/contract/catalog';
 import { DAY, endOfDate, japanDate } from '@restaurant-coupon/core/time/japanTime';
@@ -98,4 +99,37 @@ test('serve --demo writes only to its own folder', async () => {
   const { url } = await spawnServer(afterTest, { DATA_DIR }, ['--demo']);
   expect(await (await fetch(`${url}/stores`)).json()).toHaveLength(demoStores().length);
   expect(readdirSync(DATA_DIR)).toEqual(['demo']);
+});
+
+test('the printed command posts a visit, and a restart keeps the member and the key', async () => {
+  const server = await demoServer();
+  const greeting = (await prepareDemo(server))('http://127.0.0.1:3000');
+  const { member } = (
+    await server.app.inject({
+      method: 'POST',
+      url: '/auth/signup',
+      payload: {
+        email: 'diner@example.com',
+        password: 'a long password',
+        nickname: 'はな',
+        birthday: '1990-03-15',
+      },
+    })
+  ).json();
+  expect((await prepareDemo(server))('http://127.0.0.1:3000')).toEqual(greeting);
+
+  // The shell reads the command, and a function in place of curl prints the arguments that it was given.
+  const command = greeting.slice(-3).join('\n').replace('MEMBER_CODE', member.id);
+  const [url, , , , authorization, , payload] = execFileSync(
+    'sh',
+    ['-c', `curl() { printf '%s\\n' "$@"; }; ${command}`],
+    { encoding: 'utf8' },
+  ).split('\n');
+  server.clock.set(Date.now());
+  const headers = {
+    'content-type': 'application/json',
+    authorization: authorization!.replace('Authorization: ', ''),
+  };
+  const reply = await server.app.inject({ method: 'POST', url: new URL(url!).pathname, headers, payload });
+  expect(reply.json()).toMatchObject({ total: 4, bonusShareable: 3 });
 });
