@@ -1,3 +1,6 @@
+import type { Variables } from './storage';
+import { runCli } from './program';
+
 export interface Call {
   body?: unknown;
   token?: string;
@@ -25,4 +28,19 @@ export async function succeed(url: string, route: string, options?: Call) {
   const { status, body } = await call(url, route, options);
   if (status >= 300) throw new Error(`${route} answered ${status}: ${JSON.stringify(body)}`);
   return body;
+}
+
+export function signUpForm(name: string) {
+  return {
+    email: `${name}@example.com`,
+    password: `${name}'s password`,
+    nickname: name,
+    birthday: '1990-03-15',
+  };
+}
+
+export async function newTillKey(variables: Variables, storeId = 'S1'): Promise<string> {
+  const { status, stdout, stderr } = await runCli(['till-key', 'create', storeId], variables);
+  if (status !== 0) throw new Error(stderr);
+  return stdout.trim().split('\n').at(-1)!;
 }

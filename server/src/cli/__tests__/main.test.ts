@@ -1,7 +1,11 @@
+import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
+import { request } from 'node:http';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
-import { succeed } from '../../../testing/client';
+import { text } from 'node:stream/consumers';
+import { expect, test, vi } from 'vitest';
+import { BANQUET } from '../../../testing/chainInUse';
+import { call, signUpForm, succeed } from '../../../testing/client';
 import { aStore } from '../../../testing/fixtures';
 import { afterTest, testContext } from '../../../testing/harness';
 import { runCli, spawnServer } from '../../../testing/program';
@@ -42,4 +46,44 @@ test('running servers notice what another process publishes', async () => {
   expect(await lists()).toEqual([[], []]);
   await publish({ stores: [aStore()] });
   await expect.poll(lists, PATIENTLY).toEqual([[aStore()], [aStore()]]);
+});
+
+test('SIGTERM refuses new connections and finishes the request in hand', async () => {
+  const server = await spawnServer(afterTest, (await testContext()).variables);
+  const headers = { 'content-type': 'application/json', expect: '100-continue' };
+  const inHand = request(`${server.url}/auth/signup`, { method: 'POST', headers });
+  await once(inHand, 'continue');
+
+  const stopped = server.stop('SIGTERM');
+  await vi.waitFor(() => expect(fetch(`${server.url}/health`)).rejects.toThrow(), PATIENTLY);
+  const [reply] = await once(inHand.end(JSON.stringify(signUpForm('late'))), 'response');
+  expect(JSON.parse(await text(reply)).member.nickname).toBe('late');
+  expect(await stopped).toMatchObject({ status: 0, stderr: '' });
+});
+
+test('logs hold no password, token, e-mail, phone number or search text, even of a failure', async () => {
+  const { variables, db } = await testContext({ stores: [aStore()] });
+  const server = await spawnServer(afterTest, { ...variables, LOG_LEVEL: 'info' });
+  const form = signUpForm('private');
+  const { token } = await succeed(server.url, 'POST /auth/signup', { body: form });
+  await call(server.url, 'POST /auth/signin', { body: { ...form, password: 'a mistyped password' } });
+  await call(server.url, 'POST /banquet', { token, body: BANQUET });
+  for (const path of ['/geocode?q=roppongi', '/nowhere/roppongi', '/%E3roppongi'])
+    await call(server.url, `GET ${path}`);
+  await db.schema.dropTable('idempotentResults').execute();
+  const failing = { token, body: signUpForm('private2'), headers: { 'idempotency-key': 'key' } };
+  expect((await call(server.url, 'POST /auth/signup', failing)).status).toBe(500);
+
+  const { stdout, stderr } = await server.stop();
+  const entries = stderr
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  expect(entries).toContainEqual(expect.objectContaining({ method: 'GET', route: '/geocode', status: 200 }));
+  expect(entries).toContainEqual(
+    expect.objectContaining({ during: 'POST /auth/signup', at: expect.any(Array) }),
+  );
+  for (const secret of [form.password, 'mistyped', token, '@example.com', BANQUET.phone, 'roppongi']) {
+    expect(stdout + stderr).not.toContain(secret);
+  }
 });

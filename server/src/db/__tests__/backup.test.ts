@@ -1,8 +1,11 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { chainInUse, everyView, listeningServer } from '../../../testing/chainInUse';
+import { succeed } from '../../../testing/client';
 import { aStore } from '../../../testing/fixtures';
 import { afterTest, testContext } from '../../../testing/harness';
+import { runCli } from '../../../testing/program';
 import { emptyStorage, POSTGRES_URL, tempFolder } from '../../../testing/storage';
 import { backUp, restore } from '../backup';
 import { insertBatches } from '../dialect';
@@ -15,6 +18,28 @@ const MOVES = POSTGRES_URL
       ['PostgreSQL', 'SQLite'],
     ]
   : [['SQLite', 'SQLite']];
+
+test.each(MOVES)('a backup of a serving %s is restored to %s, and takes new visits', async (from, to) => {
+  const chain = await chainInUse({ variables: await storage(from) });
+  const folder = tempFolder(afterTest);
+  const file = join(folder, 'backup.sqlite');
+  const views = await everyView(chain.url, chain);
+  expect(await runCli(['backup', file], chain.variables)).toMatchObject({ status: 0, stderr: '' });
+  expect(readdirSync(folder)).toEqual(['backup.sqlite']);
+  expect(statSync(file).mode & 0o077).toBe(0);
+
+  const variables = await storage(to);
+  expect(await runCli(['restore', file], variables)).toMatchObject({ status: 0, stderr: '' });
+  const { url, app } = await listeningServer({ variables, now: chain.visit.visitedAt });
+  expect(await everyView(url, chain)).toEqual(views);
+  expect((await app.inject(chain.imageUrl)).rawPayload).toEqual(
+    (await chain.app.inject(chain.imageUrl)).rawPayload,
+  );
+  const next = { token: chain.tillKey, body: { ...chain.visit, receiptId: 'R2' } };
+  expect(await succeed(url, 'POST /till/visits', next)).toEqual(
+    await succeed(chain.url, 'POST /till/visits', next),
+  );
+});
 
 test.each(MOVES)('a table of many pages is copied whole from %s to %s', async (from, to) => {
   const { db } = await testContext({ variables: await storage(from) });
