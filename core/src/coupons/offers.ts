@@ -3,7 +3,7 @@ import type { Coupon } from '../contract/catalog';
 import { type Instant, MINUTE } from '../time/japanTime';
 
 /** How long a used personal coupon stays on screen, as proof for the clerk. */
-const USED_PROOF_WINDOW = 10 * MINUTE;
+export const USED_PROOF_WINDOW = 10 * MINUTE;
 
 /** Anything a diner can show to a clerk: a regular coupon or a personal one. */
 export interface Offer {

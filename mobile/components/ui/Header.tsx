@@ -16,7 +16,9 @@ export function TabHeader({ title }: { title: string }): ReactElement {
   const language = useLanguage();
   return (
     <View style={[styles.bar, styles.tabBar]}>
-      <Image source={logo} alt="" style={styles.logo} />
+      <View aria-hidden>
+        <Image source={logo} style={styles.logo} />
+      </View>
       <Text variant="title" color="primary" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
         {chain.name[language]}
       </Text>
