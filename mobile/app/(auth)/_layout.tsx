@@ -1,0 +1,1 @@
+export { EntryStack as default } from '@/components/account/EntryStack';
