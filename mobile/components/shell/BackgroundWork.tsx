@@ -4,6 +4,7 @@ import { useNotifications } from '@/hooks/useNotifications';
 import { usePage } from '@/hooks/usePage';
 import { useSignInWhenRefused } from '@/hooks/useSession';
 import { useSync } from '@/hooks/useSync';
+import { useHeavyScreensAhead } from './heavyScreen';
 
 /** What runs whichever screen is open. It draws nothing, so its updates redraw no screen. */
 export function BackgroundWork(): null {
@@ -13,5 +14,6 @@ export function BackgroundWork(): null {
   useSignInWhenRefused();
   useNotifications();
   usePage();
+  useHeavyScreensAhead();
   return null;
 }

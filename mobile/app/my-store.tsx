@@ -1,0 +1,3 @@
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('MyStorePicker');
