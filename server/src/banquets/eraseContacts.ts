@@ -1,3 +1,10 @@
 import type { Trx } from '../db/schema';
 
-export const eraseBanquetContacts: (trx: Trx, memberId: string) => Promise<void> = () => Promise.resolve();
+/** The date and party size stay, so that the store still knows of the booking. */
+export async function eraseBanquetContacts(trx: Trx, memberId: string): Promise<void> {
+  await trx
+    .updateTable('banquets')
+    .set({ memberId: null, name: '', phone: '', note: '' })
+    .where('memberId', '=', memberId)
+    .execute();
+}
