@@ -1,1 +1,4 @@
 import 'expo-router/entry';
+// The system can start the background task with no screen, so the API client is connected from here too.
+import './hooks/useLaunch';
+import './services/newsTask';

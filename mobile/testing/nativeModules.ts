@@ -56,3 +56,5 @@ jest.mock('expo-keep-awake', () => {
   };
 });
 jest.mock('react-native-date-picker', () => 'DatePicker');
+jest.mock('@/services/push', () => require('./localPush'));
+jest.mock('expo-media-library', () => ({ requestPermissionsAsync: jest.fn(), Asset: { create: jest.fn() } }));

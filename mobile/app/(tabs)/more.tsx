@@ -1,12 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui/Screen';
-
-export default function MoreScreen(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen tab title={t('more.title')}>
-      {null}
-    </Screen>
-  );
-}
+export { MoreScreen as default } from '@/components/more/MoreScreen';

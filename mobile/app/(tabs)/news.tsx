@@ -1,12 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui/Screen';
-
-export default function NewsScreen(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen tab title={t('news.title')}>
-      {null}
-    </Screen>
-  );
-}
+export { NewsScreen as default } from '@/components/news/NewsScreen';

@@ -1,0 +1,1 @@
+export { BanquetScreen as default } from '@/components/banquet/BanquetScreen';

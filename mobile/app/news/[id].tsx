@@ -1,0 +1,1 @@
+export { NewsItemScreen as default } from '@/components/news/NewsItemScreen';

@@ -1,0 +1,1 @@
+export { WallpapersScreen as default } from '@/components/more/WallpapersScreen';

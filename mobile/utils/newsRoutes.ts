@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openNewsItem(id: string): void {
+  router.navigate({ pathname: '/news/[id]', params: { id } });
+}
