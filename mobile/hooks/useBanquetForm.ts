@@ -1,6 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { banquetFaults } from '@restaurant-coupon/core/banquets/schedule';
-import { type BanquetInput, type BanquetReceipt, type BanquetRequest, banquetRequestSchema } from '@restaurant-coupon/core/contract/banquets';
+import {
+  type BanquetInput,
+  type BanquetReceipt,
+  type BanquetRequest,
+  banquetRequestSchema,
+} from '@restaurant-coupon/core/contract/banquets';
 import type { Store } from '@restaurant-coupon/core/contract/catalog';
 import type { CalendarDate } from '@restaurant-coupon/core/time/japanTime';
 import { useForm, type UseFormReturn } from 'react-hook-form';

@@ -9,7 +9,10 @@ import { useNews } from './useCatalog';
 import { useIsMember } from './useSession';
 
 function openAfterClerk(newsId: string): void {
-  if (useDisplayStore.getState().openCount === 0) return openNewsItem(newsId);
+  if (useDisplayStore.getState().openCount === 0) {
+    openNewsItem(newsId);
+    return;
+  }
   const stop = useDisplayStore.subscribe(({ openCount }) => {
     if (openCount > 0) return;
     stop();

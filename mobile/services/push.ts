@@ -8,7 +8,13 @@ const CHECK_EVERY_MINUTES = 60;
 
 Notifications.setNotificationHandler({
   // No banner while the app is open, where it could cover a coupon that a clerk is reading.
-  handleNotification: () => Promise.resolve({ shouldShowBanner: false, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
+  handleNotification: () =>
+    Promise.resolve({
+      shouldShowBanner: false,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
 });
 
 function handOver({ request }: Notifications.Notification, handler: NewsHandler): void {
@@ -17,13 +23,22 @@ function handOver({ request }: Notifications.Notification, handler: NewsHandler)
 }
 
 async function createChannel(): Promise<void> {
-  await Notifications.setNotificationChannelAsync(CHANNEL, { name: i18n.t('news.title'), importance: Notifications.AndroidImportance.DEFAULT });
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: i18n.t('news.title'),
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
 }
 
 export const push: PushService = {
-  register: () => Notifications.getDevicePushTokenAsync().then(({ data }) => String(data), () => null),
+  register: () =>
+    Notifications.getDevicePushTokenAsync().then(
+      ({ data }) => String(data),
+      () => null,
+    ),
   onReceive(handler) {
-    const subscription = Notifications.addNotificationReceivedListener((received) => handOver(received, handler));
+    const subscription = Notifications.addNotificationReceivedListener((received) =>
+      handOver(received, handler),
+    );
     return () => subscription.remove();
   },
   onOpen(handler) {
@@ -44,8 +59,14 @@ export const push: PushService = {
   },
   async raise({ id, title, body }) {
     await createChannel();
-    await Notifications.scheduleNotificationAsync({ identifier: id, content: { title, body, data: { newsId: id } }, trigger: { channelId: CHANNEL } });
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, data: { newsId: id } },
+      trigger: { channelId: CHANNEL },
+    });
   },
   checkInBackground: (enabled) =>
-    enabled ? registerTaskAsync(NEWS_TASK, { minimumInterval: CHECK_EVERY_MINUTES }) : unregisterTaskAsync(NEWS_TASK),
+    enabled
+      ? registerTaskAsync(NEWS_TASK, { minimumInterval: CHECK_EVERY_MINUTES })
+      : unregisterTaskAsync(NEWS_TASK),
 };

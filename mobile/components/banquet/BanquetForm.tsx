@@ -19,20 +19,37 @@ export function BanquetForm({ store }: { store: Store }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { form, write } = useBanquetForm(store, today);
-  const { control, handleSubmit, formState: { isDirty, errors } } = form;
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty, errors },
+  } = form;
   const dates = banquetDates(today);
 
   if (write.result) {
     return (
       <Screen title={t('banquet.title')}>
-        <EmptyState icon="checkmark-circle-outline" title={t('banquet.sent')} body={store.name} action={{ label: t('common.done'), onPress: goBack }} />
+        <EmptyState
+          icon="checkmark-circle-outline"
+          title={t('banquet.sent')}
+          body={store.name}
+          action={{ label: t('common.done'), onPress: goBack }}
+        />
       </Screen>
     );
   }
   const footer = (
     <>
-      {Object.keys(errors).length > 0 && !write.failure && <Text variant="small" color="danger" centered>{t('banquet.check')}</Text>}
-      <SubmitButton label={t('banquet.send')} write={write} onPress={handleSubmit((request) => write.submit(request))} />
+      {Object.keys(errors).length > 0 && !write.failure && (
+        <Text variant="small" color="danger" centered>
+          {t('banquet.check')}
+        </Text>
+      )}
+      <SubmitButton
+        label={t('banquet.send')}
+        write={write}
+        onPress={handleSubmit((request) => write.submit(request))}
+      />
     </>
   );
   return (
@@ -42,9 +59,21 @@ export function BanquetForm({ store }: { store: Store }): ReactElement {
       {store.holidayNote !== '' && <Notice text={store.holidayNote} />}
       <DateField control={control} name="date" label={t('banquet.date')} {...dates} openAt={dates.min} />
       <TimeField control={control} hours={store.hours} />
-      <TextField control={control} name="partySize" label={t('banquet.partySize')} hint={t('banquet.partyHint')} inputMode="numeric" />
+      <TextField
+        control={control}
+        name="partySize"
+        label={t('banquet.partySize')}
+        hint={t('banquet.partyHint')}
+        inputMode="numeric"
+      />
       <TextField control={control} name="name" label={t('banquet.name')} autoComplete="name" />
-      <TextField control={control} name="phone" label={t('banquet.phone')} inputMode="tel" autoComplete="tel" />
+      <TextField
+        control={control}
+        name="phone"
+        label={t('banquet.phone')}
+        inputMode="tel"
+        autoComplete="tel"
+      />
       <TextField control={control} name="note" label={t('banquet.note')} multiline />
       <LeaveGuard active={isDirty} />
     </Screen>

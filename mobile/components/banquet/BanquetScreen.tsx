@@ -12,5 +12,9 @@ export function BanquetScreen(): ReactElement {
   const stores = useStores();
   const store = stores.data?.find(({ id }) => id === storeId);
   if (store?.banquetEnabled) return <BanquetForm key={store.id} store={store} />;
-  return <Screen title={t('banquet.title')}><Missing source={stores} title={t('banquet.unavailable')} /></Screen>;
+  return (
+    <Screen title={t('banquet.title')}>
+      <Missing source={stores} title={t('banquet.unavailable')} />
+    </Screen>
+  );
 }

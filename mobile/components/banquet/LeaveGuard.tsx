@@ -10,5 +10,16 @@ export function LeaveGuard({ active }: { active: boolean }): ReactElement | null
   const navigation = useNavigation();
   const [held, setHeld] = useState<{ leave: () => void } | null>(null);
   usePreventRemove(active, ({ data }) => setHeld({ leave: () => navigation.dispatch(data.action) }));
-  return held && <ConfirmSheet danger title={t('banquet.discardTitle')} body={t('banquet.discardBody')} confirmLabel={t('banquet.discard')} onConfirm={held.leave} onClose={() => setHeld(null)} />;
+  return (
+    held && (
+      <ConfirmSheet
+        danger
+        title={t('banquet.discardTitle')}
+        body={t('banquet.discardBody')}
+        confirmLabel={t('banquet.discard')}
+        onConfirm={held.leave}
+        onClose={() => setHeld(null)}
+      />
+    )
+  );
 }

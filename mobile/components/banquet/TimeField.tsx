@@ -22,14 +22,26 @@ export function TimeField({ control, hours }: Props): ReactElement {
   const { field, fieldState } = useController({ control, name: 'time' });
   const times = date ? banquetTimes(hours, date) : [];
   return (
-    <Field label={t('banquet.time')} hint={date ? undefined : t('banquet.dateFirst')} error={fieldState.error?.message}>
+    <Field
+      label={t('banquet.time')}
+      hint={date ? undefined : t('banquet.dateFirst')}
+      error={fieldState.error?.message}
+    >
       {date !== '' && times.length === 0 && <Notice tone="warning" text={t('banquet.closed')} />}
       {times.length > 0 && (
         <View role="radiogroup" aria-label={t('banquet.time')} style={styles.times}>
           {times.map((minutes) => {
             const time = clockTime(minutes);
             const label = minutes < MINUTES_PER_DAY ? time : t('banquet.nextDay', { time });
-            return <Chip key={minutes} role="radio" label={label} selected={field.value === time} onPress={() => field.onChange(time)} />;
+            return (
+              <Chip
+                key={minutes}
+                role="radio"
+                label={label}
+                selected={field.value === time}
+                onPress={() => field.onChange(time)}
+              />
+            );
           })}
         </View>
       )}
@@ -37,4 +49,6 @@ export function TimeField({ control, hours }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ times: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' } });
+const styles = StyleSheet.create({
+  times: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
+});

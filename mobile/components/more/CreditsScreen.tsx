@@ -14,8 +14,12 @@ export function CreditsScreen(): ReactElement {
   return (
     <Screen title={t('more.credits')}>
       <RowGroup>
-        {PLACE_DATA_CREDITS.map(({ text, url }) => <Row key={url} label={text[language]} onPress={() => openWebPage(url)} />)}
-        {config.data?.dataCredits.map((credit) => <Row key={credit} label={credit} />)}
+        {PLACE_DATA_CREDITS.map(({ text, url }) => (
+          <Row key={url} label={text[language]} onPress={() => openWebPage(url)} />
+        ))}
+        {config.data?.dataCredits.map((credit) => (
+          <Row key={credit} label={credit} />
+        ))}
         <Row label={t('more.mapCredit')} onPress={() => openWebPage('https://www.naturalearthdata.com/')} />
         <Row label={t('more.fontCredit')} onPress={() => openWebPage('https://openfontlicense.org/')} />
       </RowGroup>

@@ -13,7 +13,12 @@ export function LanguageScreen(): ReactElement {
     <Screen title={t('more.language')}>
       <RowGroup choiceLabel={t('more.language')}>
         {CHOICES.map((language) => (
-          <Row key={String(language)} label={t(`more.${language ?? 'followPhone'}`)} checked={language === chosen} onPress={() => chooseLanguage(language)} />
+          <Row
+            key={String(language)}
+            label={t(`more.${language ?? 'followPhone'}`)}
+            checked={language === chosen}
+            onPress={() => chooseLanguage(language)}
+          />
         ))}
       </RowGroup>
     </Screen>

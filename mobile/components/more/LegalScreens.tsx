@@ -10,7 +10,11 @@ function LegalText({ name }: { name: 'terms' | 'privacy' }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const config = useConfig();
-  return <Screen title={t(`more.${name}`)}>{config.data ? <Text selectable>{config.data[name][language]}</Text> : <Pending source={config} />}</Screen>;
+  return (
+    <Screen title={t(`more.${name}`)}>
+      {config.data ? <Text selectable>{config.data[name][language]}</Text> : <Pending source={config} />}
+    </Screen>
+  );
 }
 
 export const TermsScreen = (): ReactElement => <LegalText name="terms" />;

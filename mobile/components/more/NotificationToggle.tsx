@@ -11,10 +11,28 @@ export function NotificationToggle(): ReactElement {
   const label = t('more.notifications');
   if (blocked) {
     const openSettings = Platform.OS === 'web' ? undefined : () => void Linking.openSettings();
-    return <Row icon="notifications-off-outline" label={label} detail={t('more.notificationsBlocked')} onPress={openSettings} />;
+    return (
+      <Row
+        icon="notifications-off-outline"
+        label={label}
+        detail={t('more.notificationsBlocked')}
+        onPress={openSettings}
+      />
+    );
   }
   return (
-    <Row icon="notifications-outline" label={label} detail={t('more.notificationsHint')}
-      right={<Switch aria-label={label} value={on} onValueChange={(next) => void turn(next)} trackColor={{ false: colors.inputBorder, true: colors.accent }} />} />
+    <Row
+      icon="notifications-outline"
+      label={label}
+      detail={t('more.notificationsHint')}
+      right={
+        <Switch
+          aria-label={label}
+          value={on}
+          onValueChange={(next) => void turn(next)}
+          trackColor={{ false: colors.inputBorder, true: colors.accent }}
+        />
+      }
+    />
   );
 }

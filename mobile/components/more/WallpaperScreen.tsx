@@ -16,20 +16,40 @@ export function WallpaperScreen(): ReactElement {
   const wallpapers = useWallpapers();
   const saving = useWallpaperSaving();
   const wallpaper = wallpapers.data?.find((candidate) => candidate.id === id);
-  if (!wallpaper) return <Screen title={t('more.wallpapers')}><Missing source={wallpapers} title={t('more.wallpaperGone')} /></Screen>;
+  if (!wallpaper)
+    return (
+      <Screen title={t('more.wallpapers')}>
+        <Missing source={wallpapers} title={t('more.wallpaperGone')} />
+      </Screen>
+    );
 
   const { title, imageUrl, thumbnailUrl, width, height } = wallpaper;
   const footer = (
     <>
       {saving.result === true && <Notice icon="checkmark-circle-outline" text={t('more.saved')} />}
-      {saving.result === false && <Notice tone="warning" text={t('more.allowPhotos')} action={{ label: t('more.openSettings'), onPress: () => void Linking.openSettings() }} />}
-      <SubmitButton label={t('more.save')} write={{ ...saving, failure: saving.failure && { message: t('more.saveFailed') } }} onPress={() => saving.submit(wallpaper)} />
+      {saving.result === false && (
+        <Notice
+          tone="warning"
+          text={t('more.allowPhotos')}
+          action={{ label: t('more.openSettings'), onPress: () => void Linking.openSettings() }}
+        />
+      )}
+      <SubmitButton
+        label={t('more.save')}
+        write={{ ...saving, failure: saving.failure && { message: t('more.saveFailed') } }}
+        onPress={() => saving.submit(wallpaper)}
+      />
     </>
   );
   return (
     <Screen title={title} scroll={false} footer={footer}>
       <View style={styles.stage}>
-        <Picture url={imageUrl} previewUrl={thumbnailUrl} icon="image-outline" style={[styles.picture, { aspectRatio: width / height }]} />
+        <Picture
+          url={imageUrl}
+          previewUrl={thumbnailUrl}
+          icon="image-outline"
+          style={[styles.picture, { aspectRatio: width / height }]}
+        />
       </View>
     </Screen>
   );

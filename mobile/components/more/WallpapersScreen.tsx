@@ -22,9 +22,15 @@ export function WallpapersScreen(): ReactElement {
       {wallpapers.data?.length === 0 && <EmptyState icon="image-outline" title={t('more.noWallpapers')} />}
       <View style={styles.grid}>
         {wallpapers.data?.map(({ id, title, imageUrl, thumbnailUrl }) => (
-          <Touchable key={id} onPress={() => router.navigate({ pathname: '/wallpapers/[id]', params: { id } })} style={styles.tile}>
+          <Touchable
+            key={id}
+            onPress={() => router.navigate({ pathname: '/wallpapers/[id]', params: { id } })}
+            style={styles.tile}
+          >
             <Picture url={thumbnailUrl ?? imageUrl} icon="image-outline" style={styles.picture} />
-            <Text variant="label" numberOfLines={2}>{title}</Text>
+            <Text variant="label" numberOfLines={2}>
+              {title}
+            </Text>
           </Touchable>
         ))}
       </View>

@@ -21,14 +21,32 @@ export function NewsItemScreen(): ReactElement {
   // A notification can name an item that the phone's list does not have yet.
   useEffect(() => void refresh(), [id, refresh]);
   const item = news.data?.find((candidate) => candidate.id === id);
-  if (!item) return <Screen title={t('news.title')}><Missing source={news} title={t('news.gone')} /></Screen>;
+  if (!item)
+    return (
+      <Screen title={t('news.title')}>
+        <Missing source={news} title={t('news.gone')} />
+      </Screen>
+    );
 
   const { imageUrl, thumbnailUrl, linkUrl } = item;
   return (
-    <Screen title={t('news.title')} footer={linkUrl && <Button label={t('news.openLink')} icon="open-outline" onPress={() => openWebPage(linkUrl)} />}>
-      {imageUrl && <Picture url={imageUrl} previewUrl={thumbnailUrl} icon="newspaper-outline" style={styles.picture} />}
-      <Text role="heading" aria-level={2} variant="pageTitle">{item.title}</Text>
-      <Text variant="small" color="textSecondary">{format.day(Date.parse(item.publishedAt))}</Text>
+    <Screen
+      title={t('news.title')}
+      footer={
+        linkUrl && (
+          <Button label={t('news.openLink')} icon="open-outline" onPress={() => openWebPage(linkUrl)} />
+        )
+      }
+    >
+      {imageUrl && (
+        <Picture url={imageUrl} previewUrl={thumbnailUrl} icon="newspaper-outline" style={styles.picture} />
+      )}
+      <Text role="heading" aria-level={2} variant="pageTitle">
+        {item.title}
+      </Text>
+      <Text variant="small" color="textSecondary">
+        {format.day(Date.parse(item.publishedAt))}
+      </Text>
       <Text selectable>{item.body}</Text>
     </Screen>
   );

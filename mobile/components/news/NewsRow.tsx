@@ -15,15 +15,27 @@ export function NewsRow({ item }: { item: NewsItem }): ReactElement {
     <Touchable onPress={() => openNewsItem(item.id)} style={styles.row}>
       <Picture url={item.thumbnailUrl ?? item.imageUrl} icon="newspaper-outline" style={styles.picture} />
       <View style={styles.words}>
-        <Text variant="bodyStrong" numberOfLines={3}>{item.title}</Text>
-        <Text variant="small" color="textSecondary">{format.day(Date.parse(item.publishedAt))}</Text>
+        <Text variant="bodyStrong" numberOfLines={3}>
+          {item.title}
+        </Text>
+        <Text variant="small" color="textSecondary">
+          {format.day(Date.parse(item.publishedAt))}
+        </Text>
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', borderBottomColor: colors.border, borderBottomWidth: 1, flexDirection: 'row', gap: spacing.md, marginHorizontal: GUTTER, paddingVertical: spacing.md },
+  row: {
+    alignItems: 'center',
+    borderBottomColor: colors.border,
+    borderBottomWidth: 1,
+    flexDirection: 'row',
+    gap: spacing.md,
+    marginHorizontal: GUTTER,
+    paddingVertical: spacing.md,
+  },
   picture: { borderRadius: radius.lg, height: 78, width: 104 },
   words: { flex: 1, gap: spacing.xs },
 });

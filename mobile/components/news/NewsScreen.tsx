@@ -23,7 +23,9 @@ export function NewsScreen(): ReactElement {
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <NewsRow item={item} />}
           maintainVisibleContentPosition={{ disabled: true }}
-          ListEmptyComponent={<EmptyState icon="newspaper-outline" title={t('news.empty')} body={t('news.emptyBody')} />}
+          ListEmptyComponent={
+            <EmptyState icon="newspaper-outline" title={t('news.empty')} body={t('news.emptyBody')} />
+          }
         />
       ) : (
         <Pending source={news} />

@@ -9,5 +9,7 @@ import { Pending } from './Pending';
 export function Missing({ source, title }: { source: Loadable<unknown>; title: string }): ReactElement {
   const { t } = useTranslation();
   if (source.data === undefined || source.fetching || source.failed) return <Pending source={source} />;
-  return <EmptyState icon="search-outline" title={title} action={{ label: t('common.back'), onPress: goBack }} />;
+  return (
+    <EmptyState icon="search-outline" title={title} action={{ label: t('common.back'), onPress: goBack }} />
+  );
 }
