@@ -1,0 +1,1 @@
+export { MemberCodeScreen as default } from '@/components/stamp/MemberCodeScreen';
