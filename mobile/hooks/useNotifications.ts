@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
 import { putPushToken } from '@/api/pushToken';
 import { announceNews } from '@/services/announceNews';
 import { push } from '@/services/push';
@@ -8,16 +9,18 @@ import { openNewsItem } from '@/utils/newsRoutes';
 import { useNews } from './useCatalog';
 import { useIsMember } from './useSession';
 
-function openAfterClerk(newsId: string): void {
-  if (useDisplayStore.getState().openCount === 0) {
-    openNewsItem(newsId);
-    return;
-  }
-  const stop = useDisplayStore.subscribe(({ openCount }) => {
-    if (openCount > 0) return;
-    stop();
-    openNewsItem(newsId);
-  });
+/** The item waits for a clerk to finish, and for the launch's own redirect, which would replace it. */
+function useOpenedItem(): void {
+  const [opened, setOpened] = useState<{ newsId: string }>();
+  const shown = useRef(opened);
+  const launching = usePathname() === '/';
+  const clerkIsLooking = useDisplayStore(({ openCount }) => openCount > 0);
+  useEffect(() => push.onOpen((newsId) => setOpened({ newsId })), []);
+  useEffect(() => {
+    if (!opened || opened === shown.current || launching || clerkIsLooking) return;
+    shown.current = opened;
+    openNewsItem(opened.newsId);
+  }, [opened, launching, clerkIsLooking]);
 }
 
 async function sendToken(): Promise<void> {
@@ -30,7 +33,7 @@ export function useNotifications(): void {
   const enabled = useNotificationStore((state) => state.enabled);
   const isMember = useIsMember();
   const { data: news, refresh } = useNews();
-  useEffect(() => push.onOpen(openAfterClerk), []);
+  useOpenedItem();
   useEffect(() => push.onReceive(() => void refresh()), [refresh]);
   useEffect(() => {
     if (enabled && news) announceNews(news).catch(console.error);

@@ -58,3 +58,9 @@ jest.mock('expo-keep-awake', () => {
 jest.mock('react-native-date-picker', () => 'DatePicker');
 jest.mock('@/services/push', () => require('./localPush'));
 jest.mock('expo-media-library', () => ({ requestPermissionsAsync: jest.fn(), Asset: { create: jest.fn() } }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Circle: 'Circle',
+  Marker: 'Marker',
+}));

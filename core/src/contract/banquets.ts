@@ -21,7 +21,7 @@ export const banquetRequestSchema = z.object({
     .overwrite(plainNumber)
     .regex(/^([01]\d|2[0-3]):[0-5]\d$/, failsAs('banquetTime')),
   partySize: z
-    .union([z.number(), typedCount], partySize)
+    .union([z.number(partySize), typedCount], partySize)
     .pipe(z.int(partySize).min(2, partySize).max(100, partySize)),
   name: z
     .string(guestName)
