@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { Command } from 'commander';
 import { addMemberCommands } from '../accounts/commands';
 import { addBanquetCommands } from '../banquets/commands';
