@@ -1,1 +1,3 @@
-export { CreditsScreen as default } from '@/components/more/CreditsScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('CreditsScreen');

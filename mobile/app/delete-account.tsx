@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from '@/components/account/DeleteAccountScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('DeleteAccountScreen');

@@ -1,1 +1,3 @@
-export { LanguageScreen as default } from '@/components/more/LanguageScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('LanguageScreen');

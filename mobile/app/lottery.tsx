@@ -1,1 +1,3 @@
-export { LotteryScreen as default } from '@/components/lottery/LotteryScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('LotteryScreen');

@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/components/more/LegalScreens';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('PrivacyScreen');

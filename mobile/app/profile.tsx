@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/components/account/ProfileScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('ProfileScreen');

@@ -1,1 +1,3 @@
-export { ResetPasswordScreen as default } from '@/components/account/ResetPasswordScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('ResetPasswordScreen');

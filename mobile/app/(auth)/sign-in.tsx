@@ -1,1 +1,3 @@
-export { SignInScreen as default } from '@/components/account/SignInScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('SignInScreen');

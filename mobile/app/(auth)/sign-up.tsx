@@ -1,1 +1,3 @@
-export { SignUpScreen as default } from '@/components/account/SignUpScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('SignUpScreen');

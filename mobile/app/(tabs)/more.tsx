@@ -1,1 +1,3 @@
-export { MoreScreen as default } from '@/components/more/MoreScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('MoreScreen');

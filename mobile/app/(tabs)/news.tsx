@@ -1,1 +1,3 @@
-export { NewsScreen as default } from '@/components/news/NewsScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('NewsScreen');

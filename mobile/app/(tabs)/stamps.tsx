@@ -1,1 +1,3 @@
-export { StampsScreen as default } from '@/components/stamp/StampsScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('StampsScreen');

@@ -1,1 +1,3 @@
-export { BanquetScreen as default } from '@/components/banquet/BanquetScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('BanquetScreen');

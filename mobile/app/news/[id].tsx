@@ -1,1 +1,3 @@
-export { NewsItemScreen as default } from '@/components/news/NewsItemScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('NewsItemScreen');

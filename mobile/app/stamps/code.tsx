@@ -1,1 +1,3 @@
-export { MemberCodeScreen as default } from '@/components/stamp/MemberCodeScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('MemberCodeScreen');

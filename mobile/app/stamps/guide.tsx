@@ -1,1 +1,3 @@
-export { GuideScreen as default } from '@/components/stamp/GuideScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('GuideScreen');

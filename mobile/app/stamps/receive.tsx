@@ -1,1 +1,3 @@
-export { ReceiveScreen as default } from '@/components/stamp/ReceiveScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('ReceiveScreen');

@@ -1,1 +1,3 @@
-export { ShareScreen as default } from '@/components/stamp/ShareScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('ShareScreen');

@@ -1,1 +1,3 @@
-export { WallpaperScreen as default } from '@/components/more/WallpaperScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('WallpaperScreen');

@@ -1,1 +1,3 @@
-export { WallpapersScreen as default } from '@/components/more/WallpapersScreen';
+import { heavyScreen } from '@/components/shell/heavyScreen';
+
+export default heavyScreen('WallpapersScreen');
