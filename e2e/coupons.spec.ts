@@ -105,6 +105,8 @@ test.describe('after a sync', () => {
     await page.reload();
     await expect(seen(page, OFFLINE)).toBeVisible();
     await expect(cards(page)).toHaveCount(3);
+    await page.goto(new URL('lottery', page.url()).href);
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   });
 
   for (const fault of ['unreachable', 'hanging'] as const) {

@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 import type { Point } from '@restaurant-coupon/core/geo/distance';
 import type { FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson';
 import { feature } from 'topojson-client';
+import type { GeometryCollection, Topology } from 'topojson-specification';
 import { toRomaji } from 'wanakana';
 import { type Area, BUNDLED_AREAS, BUNDLED_LOCALITIES } from '../../src/places/bundled';
 
@@ -23,10 +24,10 @@ function isOffNemuro([lng = 0, lat = 0]: Position): boolean {
 
 /** Each island as steps of latitude and longitude, in thousandths of a degree. */
 function coastlines(): number[][] {
-  const world = createRequire(import.meta.url)('world-atlas/countries-10m.json') as Parameters<
-    typeof feature
-  >[0];
-  const countries = feature(world, 'countries') as FeatureCollection<Polygon | MultiPolygon>;
+  const world = createRequire(import.meta.url)('world-atlas/countries-10m.json') as Topology<{
+    countries: GeometryCollection;
+  }>;
+  const countries = feature(world, world.objects.countries) as FeatureCollection<Polygon | MultiPolygon>;
   return countries.features
     .flatMap(({ id, geometry }) =>
       (geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates)
