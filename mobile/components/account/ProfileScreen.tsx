@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NotificationToggle } from '@/components/more/NotificationToggle';
 import { Icon } from '@/components/ui/Icon';
 import { Pending } from '@/components/ui/Pending';
 import { Row, RowGroup } from '@/components/ui/Row';
@@ -36,6 +37,9 @@ export function ProfileScreen(): ReactElement {
           <Text variant="small" color="textSecondary">
             {t('account.birthdayLocked')}
           </Text>
+          <RowGroup>
+            <NotificationToggle />
+          </RowGroup>
         </>
       ) : (
         <Pending source={source} />

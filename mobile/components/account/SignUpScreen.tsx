@@ -14,6 +14,7 @@ import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Row, RowGroup } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { useSignUp } from '@/hooks/useAccount';
 import { useFormats } from '@/hooks/useLanguage';
@@ -92,6 +93,10 @@ export function SignUpScreen(): ReactElement {
         compact
         onPress={() => router.dismissTo('/sign-in')}
       />
+      <RowGroup>
+        <Row label={t('more.terms')} onPress={() => router.navigate('/terms')} />
+        <Row label={t('more.privacy')} onPress={() => router.navigate('/privacy')} />
+      </RowGroup>
       {unconfirmed && (
         <ConfirmSheet
           title={t('account.confirmBirthdayTitle', { date: format.date(unconfirmed.birthday) })}
