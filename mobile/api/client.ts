@@ -22,6 +22,8 @@ export interface Call {
   body?: unknown;
   /** Sends the device id, and the token if there is one. Public reads carry neither. */
   personal?: boolean;
+  /** Sent in place of the current session's. */
+  token?: string;
   idempotencyKey?: string;
   etag?: string;
   signal?: AbortSignal;
@@ -37,7 +39,7 @@ export function connectClient(app: ClientHost): void {
 
 /** Resolves with a 2xx or 304 reply, and otherwise throws a RefusedError or an UnreachableError. */
 export async function send(call: Call): Promise<AxiosResponse<unknown>> {
-  const token = call.personal ? host.token() : null;
+  const token = call.token ?? (call.personal ? host.token() : null);
   const headers = {
     'accept-language': host.language(),
     authorization: token && `Bearer ${token}`,
