@@ -1,5 +1,6 @@
 import { fastify } from 'fastify';
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import { accountRoutes } from './accounts/routes';
 import { banquetRoutes } from './banquets/routes';
 import { benefitRoutes } from './benefits/routes';
@@ -56,7 +57,12 @@ export async function buildApp(context: ServerContext, browserBuild?: string): P
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // The schema drops what a reply must not hold. The library's own serialiser takes zod's slower path.
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (reply) =>
+        JSON.stringify(schema.parse(reply)),
+  );
   app.setErrorHandler(errorHandler(context));
   app.setNotFoundHandler(() => {
     throw notFound();

@@ -21,7 +21,8 @@ export interface RunningServer {
 }
 
 function launch(script: string, args: string[], variables: Variables) {
-  const child = spawn(process.execPath, ['--import', 'tsx', script, ...args], {
+  const loader = script.endsWith('.ts') ? ['--import', 'tsx'] : [];
+  const child = spawn(process.execPath, [...loader, script, ...args], {
     cwd: ROOT,
     // The developer's own settings, such as DATABASE_URL, must not reach a test.
     env: { PATH: process.env.PATH, TZ: process.env.TZ, ...variables },

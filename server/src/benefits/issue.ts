@@ -14,7 +14,9 @@ import type { Account } from '../accounts/members';
 import type { Catalog } from '../catalog/catalog';
 import { offeredCoupon } from '../catalog/offers';
 import { insertBatches } from '../db/dialect';
+import { precompiled } from '../db/precompiled';
 import type { Trx } from '../db/schema';
+import { enqueue } from '../db/transaction';
 import type { CardRow } from '../stamps/tables';
 import type { BenefitRow } from './tables';
 
@@ -68,13 +70,14 @@ export function birthdayBenefits(catalog: Catalog, account: Account, now: Instan
   ];
 }
 
+const insertBenefits = precompiled((db, ...benefits: BenefitRow[]) =>
+  db
+    .insertInto('benefits')
+    .values(benefits)
+    .onConflict((conflict) => conflict.doNothing()),
+);
+
 /** Skips those whose holder already has that level's or that year's. */
 export async function issueBenefits(trx: Trx, benefits: readonly BenefitRow[]): Promise<void> {
-  for (const batch of insertBatches(benefits)) {
-    await trx
-      .insertInto('benefits')
-      .values(batch)
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
+  for (const batch of insertBatches(benefits)) await enqueue(trx, insertBenefits(trx, ...batch));
 }

@@ -3,22 +3,26 @@ import { USED_PROOF_WINDOW } from '@restaurant-coupon/core/coupons/offers';
 import type { Instant } from '@restaurant-coupon/core/time/japanTime';
 import { type Caller, holdCaller, holdersOf } from '../accounts/caller';
 import type { ServerContext } from '../context';
+import { precompiled } from '../db/precompiled';
 import type { Database } from '../db/schema';
 import { transaction } from '../db/transaction';
-import { readCard } from '../stamps/cards';
+import { readCards } from '../stamps/cards';
 import { birthdayBenefits, issueBenefits, stageBenefits } from './issue';
 import type { BenefitRow } from './tables';
 import { benefitView } from './view';
 
-function readHeld(db: Database, caller: Caller): Promise<BenefitRow[]> {
-  return db
+const selectHeld = precompiled((db, ...holders: string[]) =>
+  db
     .selectFrom('benefits')
     .selectAll()
-    .where('holder', 'in', holdersOf(caller))
+    .where('holder', 'in', holders)
     .orderBy('issuedAt', 'desc')
     .orderBy('level', (order) => order.desc().nullsLast())
-    .orderBy('id')
-    .execute();
+    .orderBy('id'),
+);
+
+async function readHeld(db: Database, caller: Caller): Promise<BenefitRow[]> {
+  return (await db.executeQuery(selectHeld(db, ...holdersOf(caller)))).rows;
 }
 
 async function earned(
@@ -26,7 +30,8 @@ async function earned(
   { account }: Caller,
   now: Instant,
 ): Promise<BenefitRow[]> {
-  const card = account && (await readCard(db, account.id));
+  if (!account) return [];
+  const [[card] = []] = await readCards(db, account.id);
   return card ? [...stageBenefits(catalog, card, now), ...birthdayBenefits(catalog, account, now)] : [];
 }
 

@@ -8,6 +8,10 @@ export function errorCode(error: unknown): string {
   return error instanceof Error && 'code' in error ? String(error.code) : '';
 }
 
+export function isDuplicateKey(error: unknown): boolean {
+  return ['23505', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(errorCode(error));
+}
+
 /** The database cannot be reached or cannot take writes just now, so the same request may work later. */
 export function isOutage(error: unknown): boolean {
   return (

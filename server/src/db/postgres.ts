@@ -1,6 +1,7 @@
 import { Socket } from 'node:net';
 import { type Dialect, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { pipelined } from './pipeline';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 3000;
@@ -20,6 +21,7 @@ export function postgresDialect(connectionString: string, patienceMs: number): D
     connectionString,
     types,
     max: POOL_SIZE,
+    pipeline: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idleTimeoutMillis: patienceMs * 0.8,
     stream: () => droppedAfter(patienceMs),
@@ -27,5 +29,7 @@ export function postgresDialect(connectionString: string, patienceMs: number): D
   // A lost connection fails its query and leaves the pool. Unheard, its event would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({
+    pool: { connect: async () => pipelined(await pool.connect()), end: () => pool.end() },
+  });
 }

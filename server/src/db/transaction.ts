@@ -1,10 +1,12 @@
-import { sql } from 'kysely';
+import { type Compilable, type CompiledQuery, sql } from 'kysely';
 import { isPostgres } from './dialect';
 import { errorCode } from './errors';
 import type { Database, Trx } from './schema';
 
 const DEADLOCK = '40P01';
 const MAX_ATTEMPTS = 4;
+
+export const UNAWAITED = '/* unawaited */ ';
 
 /**
  * Commits durably, or rolls back if `work` throws. `work` runs again after a deadlock.
@@ -23,12 +25,19 @@ export async function transaction<T>(db: Database, work: (trx: Trx) => Promise<T
 }
 
 /**
- * Waits for any transaction, in any process, that locked one of these names, and holds them until
- * this one ends. Names given together cannot deadlock. SQLite has one writer at a time already.
+ * Runs a statement whose result is not needed, in its turn. PostgreSQL's reply is not waited for, which
+ * saves a round trip. If the statement fails, so does the next that is waited for, or else the commit.
  */
-export async function lock(trx: Trx, ...names: string[]): Promise<void> {
+export async function enqueue(trx: Trx, statement: Compilable | CompiledQuery): Promise<void> {
+  const compiled = 'compile' in statement ? statement.compile() : statement;
+  await trx.executeQuery({ ...compiled, sql: UNAWAITED + compiled.sql });
+}
+
+/**
+ * The statements that follow wait for any transaction, in any process, that locked this name. It is held
+ * until this one ends. SQLite has one writer at a time already.
+ */
+export async function lock(trx: Trx, name: string): Promise<void> {
   if (!isPostgres(trx)) return;
-  for (const name of names.toSorted()) {
-    await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx);
-  }
+  await enqueue(trx, trx.selectNoFrom(sql`pg_advisory_xact_lock(hashtextextended(${name}, 0))`.as('locked')));
 }

@@ -5,11 +5,37 @@ import { issueBenefits, stageBenefits } from '../benefits/issue';
 import type { Catalog } from '../catalog/catalog';
 import type { ServerContext } from '../context';
 import { isPostgres } from '../db/dialect';
+import { precompiled } from '../db/precompiled';
 import type { Trx } from '../db/schema';
-import { balanceOf, shareStatus } from './cards';
-import type { CardRow, LedgerRow, ShareRow } from './tables';
+import { enqueue } from '../db/transaction';
+import { balanceOf, readCards, shareStatus } from './cards';
+import type { CardRow, LedgerRow, Share } from './tables';
 
 type Entry = Pick<LedgerRow, 'type' | 'count'> & { storeId?: string; billYen?: number };
+
+/** In order of id, so that two members who claim each other's codes cannot deadlock. */
+const lockCards = precompiled((db, ...memberIds: string[]) =>
+  db.selectFrom('stampCards').select([]).where('memberId', 'in', memberIds).orderBy('memberId').forUpdate(),
+);
+
+const writeCards = precompiled((db, ...cards: CardRow[]) =>
+  db
+    .insertInto('stampCards')
+    .values(cards)
+    .onConflict((conflict) =>
+      conflict.column('memberId').doUpdateSet((row) => ({
+        total: row.ref('excluded.total'),
+        bonus: row.ref('excluded.bonus'),
+        bestLevel: row.ref('excluded.bestLevel'),
+        lastVisitAt: row.ref('excluded.lastVisitAt'),
+        entries: row.ref('excluded.entries'),
+      })),
+    ),
+);
+
+const insertEntries = precompiled((db, ...entries: LedgerRow[]) =>
+  db.insertInto('stampLedger').values(entries),
+);
 
 /**
  * Cards locked until a transaction ends. A total changes only through `post`, which is why a card
@@ -17,7 +43,7 @@ type Entry = Pick<LedgerRow, 'type' | 'count'> & { storeId?: string; billYen?: n
  */
 export class HeldCards {
   readonly #cards = new Map<string, CardRow>();
-  readonly #openShares = new Map<string, ShareRow>();
+  readonly #openShares = new Map<string, Share>();
   readonly #promoted = new Set<CardRow>();
   readonly #entries: LedgerRow[] = [];
 
@@ -28,25 +54,14 @@ export class HeldCards {
     readonly now: Instant,
   ) {}
 
-  /** Locks in order of id, so that two members who claim each other's codes cannot deadlock. */
   static async hold({ catalog, clock }: ServerContext, trx: Trx, memberIds: string[]): Promise<HeldCards> {
-    const cards = await trx
-      .selectFrom('stampCards')
-      .selectAll()
-      .where('memberId', 'in', memberIds)
-      .$if(isPostgres(trx), (query) => query.orderBy('memberId').forUpdate())
-      .execute();
-    // Not a join: after waiting for a lock, PostgreSQL would pair the new card with the old code.
-    const shares = await trx
-      .selectFrom('shareCodes')
-      .selectAll()
-      .where('memberId', 'in', memberIds)
-      .execute();
-
+    // Apart from the read: after waiting for a lock, PostgreSQL would pair the new card with the old code.
+    if (isPostgres(trx)) await enqueue(trx, lockCards(trx, ...memberIds));
+    const found = await readCards(trx, ...memberIds);
     const held = new HeldCards(trx, catalog, clock.now());
-    for (const card of cards) held.#cards.set(card.memberId, card);
-    for (const share of shares) {
-      if (shareStatus(share, held.now) === 'open') held.#openShares.set(share.memberId, share);
+    for (const [card, share] of found) {
+      held.#cards.set(card.memberId, card);
+      if (share && shareStatus(share, held.now) === 'open') held.#openShares.set(card.memberId, share);
     }
     return held;
   }
@@ -56,7 +71,7 @@ export class HeldCards {
     return this.#cards.get(memberId);
   }
 
-  openShare(memberId: string): ShareRow | undefined {
+  openShare(memberId: string): Share | undefined {
     return this.#openShares.get(memberId);
   }
 
@@ -84,31 +99,16 @@ export class HeldCards {
     });
   }
 
-  async closeShare(
-    memberId: string,
-    outcome: Pick<ShareRow, 'status'> & { claimedBy?: string },
-  ): Promise<void> {
+  async closeShare(memberId: string, outcome: Pick<Share, 'status'> & { claimedBy?: string }): Promise<void> {
     if (!this.#openShares.delete(memberId)) return;
-    await this.trx.updateTable('shareCodes').set(outcome).where('memberId', '=', memberId).execute();
+    await enqueue(this.trx, this.trx.updateTable('shareCodes').set(outcome).where('memberId', '=', memberId));
   }
 
   /** Writes the cards, their new entries, and the benefits of stages newly reached. */
   async save(): Promise<void> {
     const { trx, catalog, now } = this;
-    await trx
-      .insertInto('stampCards')
-      .values([...this.#cards.values()])
-      .onConflict((conflict) =>
-        conflict.column('memberId').doUpdateSet((row) => ({
-          total: row.ref('excluded.total'),
-          bonus: row.ref('excluded.bonus'),
-          bestLevel: row.ref('excluded.bestLevel'),
-          lastVisitAt: row.ref('excluded.lastVisitAt'),
-          entries: row.ref('excluded.entries'),
-        })),
-      )
-      .execute();
-    if (this.#entries.length > 0) await trx.insertInto('stampLedger').values(this.#entries).execute();
+    await enqueue(trx, writeCards(trx, ...this.#cards.values()));
+    if (this.#entries.length > 0) await enqueue(trx, insertEntries(trx, ...this.#entries));
     await issueBenefits(
       trx,
       [...this.#promoted].flatMap((card) => stageBenefits(catalog, card, now)),

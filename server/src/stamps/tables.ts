@@ -23,17 +23,15 @@ export interface LedgerRow {
 }
 
 /** A member's latest code. One that is `open` past `expiresAt` has expired. */
-export interface ShareRow {
-  memberId: string;
+export interface Share {
   code: string;
   count: number;
   expiresAt: number;
   status: NonNullable<StampCard['lastShare']>['status'];
-  claimedBy: string | null;
 }
 
 export interface StampTables {
   stampCards: CardRow;
   stampLedger: LedgerRow;
-  shareCodes: ShareRow;
+  shareCodes: Share & { memberId: string; claimedBy: string | null };
 }

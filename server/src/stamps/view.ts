@@ -3,12 +3,23 @@ import { SHARE_WINDOW } from '@restaurant-coupon/core/stamps/sharing';
 import { japanIso } from '@restaurant-coupon/core/time/japanTime';
 import { signInRequired } from '../accounts/refusals';
 import type { ServerContext } from '../context';
-import { balanceOf, shareStatus } from './cards';
-import type { LedgerRow, ShareRow } from './tables';
+import { precompiled } from '../db/precompiled';
+import { balanceOf, readCards, shareStatus } from './cards';
+import type { LedgerRow, Share } from './tables';
 
 const HISTORY_LENGTH = 30;
 
-export function shareView({ code, count, expiresAt }: ShareRow): OpenShare {
+const selectEntries = precompiled((db, range: { memberId: string; after: number; upTo: number }) =>
+  db
+    .selectFrom('stampLedger')
+    .selectAll()
+    .where('memberId', '=', range.memberId)
+    .where('position', '>', range.after)
+    .where('position', '<=', range.upTo)
+    .orderBy('position', 'desc'),
+);
+
+export function shareView({ code, count, expiresAt }: Share): OpenShare {
   return { code, count, expiresAt: japanIso(expiresAt) };
 }
 
@@ -24,25 +35,11 @@ function entryView({ position, type, count, storeId, billYen, createdAt }: Ledge
 }
 
 export async function cardView({ db, catalog, clock }: ServerContext, memberId: string): Promise<StampCard> {
-  // One statement, so that a claim cannot fall between the card and its code.
-  const card = await db
-    .selectFrom('stampCards')
-    .leftJoin('shareCodes', 'shareCodes.memberId', 'stampCards.memberId')
-    .selectAll('stampCards')
-    .select(['code', 'count', 'expiresAt', 'status', 'claimedBy'])
-    .where('stampCards.memberId', '=', memberId)
-    .executeTakeFirst();
+  const [[card, share] = []] = await readCards(db, memberId);
   if (!card) throw signInRequired();
-  const history = await db
-    .selectFrom('stampLedger')
-    .selectAll()
-    .where('memberId', '=', memberId)
-    .where('position', '>', card.entries - HISTORY_LENGTH)
-    .where('position', '<=', card.entries)
-    .orderBy('position', 'desc')
-    .execute();
+  const range = { memberId, after: card.entries - HISTORY_LENGTH, upTo: card.entries };
+  const { rows: history } = await db.executeQuery(selectEntries(db, range));
 
-  const share = card.code === null ? undefined : (card as ShareRow);
   const lastShare = share && { ...shareView(share), status: shareStatus(share, clock.now()) };
   const openShare = lastShare?.status === 'open' ? share : undefined;
   return {

@@ -2,8 +2,9 @@ import type { FastifyRequest } from 'fastify';
 import { bearerToken } from '../accounts/authenticate';
 import { randomToken } from '../accounts/secrets';
 import type { ServerContext } from '../context';
+import { batched } from '../db/batched';
+import { precompiled } from '../db/precompiled';
 import { digest } from '../digest';
-import { batched } from './batched';
 import { badTillKey } from './refusals';
 
 export const TILL_SECURITY = [{ tillKey: [] }];
@@ -28,14 +29,14 @@ export async function revokeTillKeys({ db }: ServerContext, storeId: string): Pr
   return Number(numDeletedRows);
 }
 
+const selectKeys = precompiled((db, ...hashes: string[]) =>
+  db.selectFrom('tillKeys').select(['keyHash', 'storeId']).where('keyHash', 'in', hashes),
+);
+
 /** Gives the id of the store whose key a request bears. Nothing is cached, so a revocation is immediate. */
 export function tillAuthenticator({ db }: ServerContext): (request: FastifyRequest) => Promise<string> {
   const storeOfKey = batched(async (hashes: string[]) => {
-    const keys = await db
-      .selectFrom('tillKeys')
-      .select(['keyHash', 'storeId'])
-      .where('keyHash', 'in', hashes)
-      .execute();
+    const { rows: keys } = await db.executeQuery(selectKeys(db, ...new Set(hashes)));
     const stores = new Map(keys.map(({ keyHash, storeId }) => [keyHash, storeId]));
     return hashes.map((hash) => stores.get(hash));
   });

@@ -2,12 +2,15 @@ import { stampsForBill } from '@restaurant-coupon/core/stamps/earning';
 import { isMemberId } from '@restaurant-coupon/core/stamps/memberId';
 import { MINUTE } from '@restaurant-coupon/core/time/japanTime';
 import type { ServerContext } from '../context';
+import { batched } from '../db/batched';
+import { isPostgres } from '../db/dialect';
+import { isDuplicateKey } from '../db/errors';
+import { precompiled } from '../db/precompiled';
 import type { Trx } from '../db/schema';
-import { transaction } from '../db/transaction';
+import { enqueue, transaction } from '../db/transaction';
 import { Refusal } from '../http/refusal';
 import { HeldCards } from '../stamps/heldCards';
 import type { CardRow } from '../stamps/tables';
-import { batched } from './batched';
 import { conflictingVisit, futureVisit, mistypedMemberId, unknownMember } from './refusals';
 import type { TillCard, Visit } from './schemas';
 import type { VisitRow } from './tables';
@@ -15,24 +18,29 @@ import type { VisitRow } from './tables';
 /** How far ahead a till's clock may run. */
 const CLOCK_TOLERANCE = 5 * MINUTE;
 
+/** How many batches PostgreSQL works on at once. SQLite has one writer. */
+const LANES = 3;
+
 type PostedVisit = Pick<VisitRow, 'id' | 'memberId' | 'storeId' | 'billYen' | 'visitedAt'>;
 
-/** Another server took one of the batch's receipts for another member, after the batch had looked. */
-class ReceiptRace extends Error {}
+const selectVisits = precompiled((db, ...ids: string[]) =>
+  db.selectFrom('visits').selectAll().where('id', 'in', ids),
+);
+const insertVisits = precompiled((db, ...visits: VisitRow[]) => db.insertInto('visits').values(visits));
 
 // A store's id holds neither / nor #, so no two visits share a key by accident.
 export function receiptKey(storeId: string, receiptId: string): string {
   return `${storeId}/${receiptId}`;
 }
 
-function identified({ memberId, storeId, billYen, receiptId, ...visit }: Visit): PostedVisit {
-  const visitedAt = Date.parse(visit.visitedAt);
+function identified({ memberId, storeId, billYen, receiptId, visitedAt: iso }: Visit): PostedVisit {
+  const visitedAt = Date.parse(iso);
   const id = receiptId ? receiptKey(storeId, receiptId) : `${storeId}#${memberId}#${visitedAt}`;
   return { id, memberId, storeId, billYen, visitedAt };
 }
 
 function stamp(held: HeldCards, card: CardRow, visit: PostedVisit, bonusStampYen: number): VisitRow {
-  const { storeId, billYen, visitedAt } = visit;
+  const { id, memberId, storeId, billYen, visitedAt } = visit;
   const earned = stampsForBill(billYen, bonusStampYen);
   held.post(card, { type: 'visit', count: earned.visit, storeId, billYen });
   held.post(card, { type: 'bonus', count: earned.bonus, storeId, billYen });
@@ -40,7 +48,11 @@ function stamp(held: HeldCards, card: CardRow, visit: PostedVisit, bonusStampYen
   card.lastVisitAt = Math.max(card.lastVisitAt ?? visitedAt, visitedAt);
   const { total, bonusShareable, stage } = held.balance(card);
   return {
-    ...visit,
+    id,
+    memberId,
+    storeId,
+    billYen,
+    visitedAt,
     stamps: earned.visit + earned.bonus,
     bonus: earned.bonus,
     totalAfter: total,
@@ -65,21 +77,18 @@ async function recordVisits(
   context: ServerContext,
   trx: Trx,
   visits: PostedVisit[],
+  mayRepeat: boolean,
 ): Promise<(TillCard | Refusal)[]> {
   const held = await HeldCards.hold(
     context,
     trx,
     visits.map(({ memberId }) => memberId),
   );
-  const earlier = await trx
-    .selectFrom('visits')
-    .selectAll()
-    .where(
-      'id',
-      'in',
-      visits.map(({ id }) => id),
-    )
-    .execute();
+  // With no card there is no insert to show up a repeat, which a deleted member's visit may be.
+  const looks = mayRepeat || visits.some(({ memberId }) => !held.card(memberId));
+  const earlier = looks
+    ? (await trx.executeQuery(selectVisits(trx, ...visits.map(({ id }) => id)))).rows
+    : [];
   const known = new Map(earlier.map((visit) => [visit.id, visit]));
   const added: VisitRow[] = [];
 
@@ -100,27 +109,28 @@ async function recordVisits(
   });
   if (added.length === 0) return outcomes;
 
-  const { numInsertedOrUpdatedRows } = await trx
-    .insertInto('visits')
-    .values(added)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  if (Number(numInsertedOrUpdatedRows) < added.length) throw new ReceiptRace();
+  // In order, so that two batches with the same receipts cannot deadlock.
+  added.sort((a, b) => (a.id < b.id ? -1 : 1));
+  await enqueue(trx, insertVisits(trx, ...added));
   await held.save();
   return outcomes;
 }
 
+/** Nearly every visit is new, so earlier ones are looked for only once an insert has met one. */
+async function commitVisits(context: ServerContext, visits: PostedVisit[]): Promise<(TillCard | Refusal)[]> {
+  for (let met = 0; ; met++) {
+    try {
+      return await transaction(context.db, (trx) => recordVisits(context, trx, visits, met > 0));
+    } catch (error) {
+      if (!isDuplicateKey(error) || met === visits.length) throw error;
+    }
+  }
+}
+
 /** Visits that arrive together commit together. Each is answered only once its commit is on disk. */
 export function visitRecorder(context: ServerContext): (visit: Visit) => Promise<TillCard> {
-  const record = batched(async (visits: PostedVisit[]) => {
-    for (;;) {
-      try {
-        return await transaction(context.db, (trx) => recordVisits(context, trx, visits));
-      } catch (error) {
-        if (!(error instanceof ReceiptRace)) throw error;
-      }
-    }
-  });
+  const lanes = isPostgres(context.db) ? LANES : 1;
+  const record = batched((visits: PostedVisit[]) => commitVisits(context, visits), lanes);
 
   return async (posted) => {
     const visit = identified(posted);

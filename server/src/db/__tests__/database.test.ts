@@ -1,10 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import fc from 'fast-check';
 import { sql } from 'kysely';
 import { describe, expect, test, vi } from 'vitest';
 import { afterTest, testContext } from '../../../testing/harness';
 import { emptyStorage } from '../../../testing/storage';
+import { isDuplicateKey } from '../errors';
 import { createBanquetTables } from '../migrations/banquets';
-import { lock, transaction } from '../transaction';
+import { precompiled } from '../precompiled';
+import { enqueue, lock, transaction } from '../transaction';
 
 vi.mock('../migrations/banquets', { spy: true });
 
@@ -70,6 +73,33 @@ describe('transactions in two processes', () => {
     );
     expect(await Promise.all(finished)).toEqual(['AB', 'BA']);
   });
+});
+
+test('a statement that was not waited for fails its whole transaction, and no later one', async () => {
+  const { db } = await testContext();
+  const insert = (trx, key) =>
+    enqueue(trx, trx.insertInto('requestCounts').values({ key, count: 1, expiresAt: 0 }));
+  const write = (...keys) =>
+    transaction(db, async (trx) => {
+      for (const key of keys) await insert(trx, key);
+    });
+  await expect(write('a', 'b', 'b', 'c')).rejects.toSatisfy(isDuplicateKey);
+  await write('d');
+  expect(await db.selectFrom('requestCounts').select('key').execute()).toEqual([{ key: 'd' }]);
+});
+
+test('a precompiled statement has the text and values of one built afresh', async () => {
+  const { db } = await testContext();
+  const build = (db, ...rows) =>
+    db.insertInto('requestCounts').values(rows).returning(sql.val('fixed').as('a'));
+  const compiled = precompiled(build);
+  const row = fc.record({ key: fc.string(), count: fc.option(fc.integer()) });
+  fc.assert(
+    fc.property(fc.array(row, { minLength: 1, maxLength: 140, size: 'max' }), (rows) => {
+      const { sql, parameters } = build(db, ...rows).compile();
+      expect(compiled(db, ...rows)).toMatchObject({ sql, parameters });
+    }),
+  );
 });
 
 test('instants, counts and sums come back as numbers', async () => {

@@ -23,6 +23,15 @@ test('without a receipt id, the same instant in any zone is one visit', async ()
   ).toBe(2);
 });
 
+test('a repeat gets its first reply after the member is deleted', async () => {
+  const { join, visit, call } = await testChain();
+  const member = await join();
+  const first = await visit(member, 1000, { receiptId: 'R1' });
+  await call('DELETE /me', member);
+  expect(await visit(member, 1000, { receiptId: 'R1' })).toEqual(first);
+  expect((await visit(member, 1000)).body.code).toBe('member_not_found');
+});
+
 test('two servers give a receipt to one member', async () => {
   const first = await testChain();
   const second = await testChain({ variables: first.variables });
