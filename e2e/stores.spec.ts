@@ -146,8 +146,37 @@ test.describe('at Shinjuku', () => {
     await expectList(page, ['umeda']);
   });
 
+  test('a drag on the list raises the sheet, and a chosen place lowers it', async ({ page }) => {
+    const touch = await page.context().newCDPSession(page);
+    const at = (type: 'touchStart' | 'touchMove', y: number) =>
+      touch.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: 200, y }] });
+    await expect(button(page, '大久保駅前店')).toBeVisible();
+    await at('touchStart', 700);
+    for (let y = 680; y > 200; y -= 20) await at('touchMove', y);
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expect(button(page, 'Show more of the map')).toBeVisible();
+    await search(page, '大阪市');
+    await expect(button(page, 'Show more of the list')).toBeVisible();
+  });
+
+  test('takes a pasted address, and a town however it is written', async ({ page }) => {
+    for (const [typed, place] of [
+      ['〒530-0001 大阪府大阪市北区梅田３丁目１−１ 2F', '大阪府大阪市北区梅田'],
+      ['金ｹ崎町', '岩手県胆沢郡金ケ崎町'],
+      ['京都市北区', '京都府京都市北区'],
+      ['熊本県熊本市', '熊本県熊本市'],
+      ['金ヶ崎町', '岩手県胆沢郡金ケ崎町'],
+    ]) {
+      await search(page, typed);
+      await expect(seen(page, new RegExp(`^(Near|Around) ${place}$`))).toBeVisible();
+    }
+  });
+
   test('filters, and searches the area that the map was dragged to', async ({ page }) => {
+    await button(page, 'Filters').click();
     await page.getByRole('checkbox', { name: 'Parking' }).click();
+    await expectAccessible(page);
+    await button(page, 'Show 1 store').click();
     await expectList(page, ['far']);
     await page.getByRole('checkbox', { name: 'Parking' }).click();
     await expectList(page, AT_SHINJUKU);

@@ -12,7 +12,7 @@ export interface MapCamera {
   frame: Frame;
   /** The points that the list answers for. */
   searched: Point[];
-  selected: Store | null;
+  selected: Listing | undefined;
   select: (store: Store | null) => void;
   /** Selects the store and moves the map to it. */
   visit: (store: Store) => void;
@@ -20,17 +20,17 @@ export interface MapCamera {
 }
 
 /** What the map shows. A new question moves it and drops the selection; the clock and a refetch do not. */
-export function useMapCamera({ mapped, origin, question, composing }: StoreFinder): MapCamera {
+export function useMapCamera({ mapped, origin, question, field }: StoreFinder): MapCamera {
   // The sheet hides the map while the diner types, and clustering at each keystroke would be felt.
   const live = useMemo(() => ({ mapped, origin, question }), [mapped, origin, question]);
-  const scene = useLatched(live, composing || live);
+  const scene = useLatched(live, field.composing || live);
   const home = useLatched(frameOf(scene.mapped, scene.origin), scene.question);
 
   const [detour, setDetour] = useState<{ home: Frame; frame: Frame; selectedId?: string }>();
   const { frame, selectedId } = detour?.home === home ? detour : { frame: home, selectedId: undefined };
   const { listings } = scene.mapped;
   const selected = useMemo(
-    () => listings.find(({ store }) => store.id === selectedId)?.store ?? null,
+    () => listings.find(({ store }) => store.id === selectedId),
     [listings, selectedId],
   );
 
@@ -38,7 +38,7 @@ export function useMapCamera({ mapped, origin, question, composing }: StoreFinde
   return {
     listings,
     frame,
-    searched: [...(showsAllJapan ? [] : [home.center]), ...(selected ? [selected] : [])],
+    searched: [...(showsAllJapan ? [] : [home.center]), ...(selected ? [selected.store] : [])],
     selected,
     select: (store) => setDetour({ home, frame, selectedId: store?.id }),
     visit: (store) => setDetour({ home, frame: frameAround(store, []), selectedId: store.id }),

@@ -43,7 +43,7 @@ function fanOut(stores: Store[], center: Point): StorePin[] {
 }
 
 /** The pins to draw for these stores in any view. The selected store always has a pin of its own. */
-export function clusterStores(stores: readonly Store[]): (view: MapView, selected: Store | null) => Pin[] {
+export function clusterStores(stores: readonly Store[]): (view: MapView, selected?: Store) => Pin[] {
   const index = new Supercluster<{ store: Store }>({
     radius: PIN_SPACING,
     extent: 256,

@@ -12,6 +12,8 @@ const TRAPS = [
 ];
 /** The word for "branch", which people add to a town although the store is 渋谷駅前店. */
 const BRANCH_SUFFIX = /(\S)店\s*$/;
+/** Folding drops doubled letters, so a key held down would match every name with that letter. */
+const HELD_KEY = /([a-z])\1{3}|([b-df-hj-mp-tv-z])\2\2/i;
 
 const foldedNames = new WeakMap<Store, string>();
 
@@ -83,7 +85,7 @@ export function indexNames(listings: readonly Listing[]): (query: string) => Lis
   }
 
   return (query) => {
-    if (query.length > MAX_QUERY_LENGTH) return [];
+    if (query.length > MAX_QUERY_LENGTH || HELD_KEY.test(query)) return [];
     const found = matching(query);
     return found.length === 0 && BRANCH_SUFFIX.test(query)
       ? matching(query.replace(BRANCH_SUFFIX, '$1'))

@@ -44,7 +44,10 @@ export function StoreMap({
   const [report, setReport] = useState<{ view: MapView; frame: Frame }>();
   const view = report?.view;
   const pinsIn = useMemo(() => clusterStores(listings.map(({ store }) => store)), [listings]);
-  const pins = useMemo(() => pinsIn(view ?? likelyView(frame), selected), [pinsIn, view, frame, selected]);
+  const pins = useMemo(
+    () => pinsIn(view ?? likelyView(frame), selected?.store),
+    [pinsIn, view, frame, selected],
+  );
 
   return (
     <>

@@ -22,4 +22,5 @@ export { MemberCodeScreen } from '@/components/stamp/MemberCodeScreen';
 export { ReceiveScreen } from '@/components/stamp/ReceiveScreen';
 export { ShareScreen } from '@/components/stamp/ShareScreen';
 export { StampsScreen } from '@/components/stamp/StampsScreen';
+export { StoreScreen } from '@/components/store/StoreScreen';
 export { StoresScreen } from '@/components/store/StoresScreen';

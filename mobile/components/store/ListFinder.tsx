@@ -6,7 +6,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { colors } from '@/constants/colors';
 import { GUTTER, spacing } from '@/constants/layout';
 import { useStoreFinder } from '@/hooks/useStoreFinder';
-import { openStore } from '@/utils/storeRoutes';
 import { ResultsHeading } from './ResultsHeading';
 import { SearchBar } from './SearchBar';
 import { StoreList } from './StoreList';
@@ -17,9 +16,7 @@ export function ListFinder({ stores }: { stores: readonly Store[] }): ReactEleme
   const finder = useStoreFinder(stores);
   return (
     <>
-      <View>
-        <SearchBar finder={finder} />
-      </View>
+      <SearchBar finder={finder} />
       <View style={styles.heading}>
         <ResultsHeading finder={finder} />
         <IconButton
@@ -29,13 +26,7 @@ export function ListFinder({ stores }: { stores: readonly Store[] }): ReactEleme
           onPress={finder.recentre}
         />
       </View>
-      <StoreList
-        finder={finder}
-        onOpen={(store) => {
-          finder.rememberQuery();
-          openStore(store);
-        }}
-      />
+      <StoreList finder={finder} onOpen={finder.open} />
     </>
   );
 }

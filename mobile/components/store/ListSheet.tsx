@@ -1,8 +1,9 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
+import { Platform, StyleSheet, View } from 'react-native';
+import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from '@/components/ui/IconButton';
 import { colors } from '@/constants/colors';
 import { GUTTER, radius, spacing } from '@/constants/layout';
@@ -11,6 +12,8 @@ const STOPS = ['peek', 'half', 'full'] as const;
 export type Stop = (typeof STOPS)[number];
 
 export const SHEET_HEAD_HEIGHT = 72;
+/** With a mouse, a row that is dragged along under the pointer would be clicked. */
+const DRAGGED_BY_LIST = Platform.OS !== 'web' || matchMedia('(pointer: coarse)').matches;
 
 interface Props {
   stop: Stop;
@@ -34,13 +37,22 @@ function Head(): ReactElement {
   );
 }
 
-/** Dragged by its head, so the list scrolls at every height and can be read beside the map. */
+/** A drag anywhere moves the sheet, and scrolls the list once the sheet is full. */
 export function ListSheet({ stop, heights, top, heading, onStop, children }: Props): ReactElement {
   const { t } = useTranslation();
   const sheet = useRef<BottomSheet>(null);
   const { peek, half, full } = heights;
   const snapPoints = useMemo(() => [peek, half, full], [peek, half, full]);
-  useEffect(() => sheet.current?.snapToIndex(STOPS.indexOf(stop)), [stop]);
+  useEffect(() => sheet.current?.snapToIndex(STOPS.indexOf(stop)), [stop, snapPoints]);
+
+  // The sheet's own onChange is silent when it is dragged all the way to a stop, with nothing left to animate.
+  const index = useSharedValue(-1);
+  useAnimatedReaction(
+    () => STOPS[index.get()],
+    (reached, before) => {
+      if (reached && before !== null && reached !== before) scheduleOnRN(onStop, reached);
+    },
+  );
 
   const expanded = stop === 'full';
   const head = (
@@ -62,16 +74,16 @@ export function ListSheet({ stop, heights, top, heading, onStop, children }: Pro
         index={STOPS.indexOf('half')}
         snapPoints={snapPoints}
         animatedPosition={top}
+        animatedIndex={index}
         animateOnMount={false}
         enableDynamicSizing={false}
-        enableContentPanningGesture={false}
+        enableContentPanningGesture={DRAGGED_BY_LIST}
         enableOverDrag={false}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
         handleComponent={Head}
         backgroundComponent={null}
-        onChange={(index) => onStop(STOPS[index] ?? stop)}
         style={styles.sheet}
       >
         <View style={{ height: full - SHEET_HEAD_HEIGHT }}>{children}</View>

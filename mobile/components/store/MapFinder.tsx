@@ -1,3 +1,4 @@
+import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import type { Store } from '@restaurant-coupon/core/contract/catalog';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,37 +9,41 @@ import { StoreMap } from '@/components/map/StoreMap';
 import { colors } from '@/constants/colors';
 import { useMapCamera } from '@/hooks/useMapCamera';
 import { useStoreFinder } from '@/hooks/useStoreFinder';
-import { openStore } from '@/utils/storeRoutes';
 import { ListSheet, SHEET_HEAD_HEIGHT, type Stop } from './ListSheet';
 import { ResultsHeading } from './ResultsHeading';
 import { SearchBar } from './SearchBar';
 import { StoreList } from './StoreList';
 
 const HALF_SHARE = 0.52;
+/** Room for the selected store with its buttons, even on a small phone. */
+const LEAST_HALF = SHEET_HEAD_HEIGHT + 140;
 
 /** The map, with the search bar floating over it and the list in a sheet. */
 export function MapFinder({ stores }: { stores: readonly Store[] }): ReactElement {
   const finder = useStoreFinder(stores);
   const camera = useMapCamera(finder);
-  const [restingStop, setRestingStop] = useState<Stop>('half');
+  const scrollable = useBottomSheetScrollableCreator();
+  const [resting, setResting] = useState({ stop: 'half' as Stop, choices: 0 });
   const [height, setHeight] = useState(0);
   const [barHeight, setBarHeight] = useState(0);
   const sheetTop = useSharedValue(0);
 
-  const stop = finder.composing ? 'full' : restingStop;
+  // A newly chosen place is shown on the map, wherever the sheet was left.
+  const restingStop = resting.choices === finder.choices ? resting.stop : 'half';
+  const stop = finder.field.composing ? 'full' : restingStop;
   const full = height - barHeight;
-  const heights = { peek: SHEET_HEAD_HEIGHT, half: Math.round(full * HALF_SHARE), full };
-  const measured = barHeight > 0 && heights.half > heights.peek;
+  const half = Math.round(Math.min(Math.max(full * HALF_SHARE, LEAST_HALF), full * 0.65));
+  const heights = { peek: SHEET_HEAD_HEIGHT, half, full };
+  const measured = barHeight > 0 && half > heights.peek;
 
   const rest = (next: Stop): void => {
-    finder.stopComposing();
-    setRestingStop(next);
+    finder.field.stopComposing();
+    setResting({ stop: next, choices: finder.choices });
   };
   const open = (store: Store): void => {
-    finder.rememberQuery();
-    camera.select(store);
-    rest(restingStop);
-    openStore(store);
+    // The diner comes back to the list as it was.
+    rest(stop);
+    finder.open(store);
   };
 
   return (
@@ -61,7 +66,7 @@ export function MapFinder({ stores }: { stores: readonly Store[] }): ReactElemen
               camera={camera}
               origin={finder.origin?.point}
               user={finder.location.point ?? undefined}
-              covered={{ top: barHeight, bottom: Math.min(heights[stop], heights.half) }}
+              covered={{ top: barHeight, bottom: Math.min(heights[stop], half) }}
               onSelect={(store) => {
                 camera.select(store);
                 rest(store ? 'half' : restingStop);
@@ -71,7 +76,7 @@ export function MapFinder({ stores }: { stores: readonly Store[] }): ReactElemen
             />
             <RecentreButton
               sheetTop={sheetTop}
-              highest={height - heights.half}
+              highest={height - half}
               locating={finder.location.locating}
               following={finder.origin?.kind === 'device'}
               onPress={finder.recentre}
@@ -87,7 +92,8 @@ export function MapFinder({ stores }: { stores: readonly Store[] }): ReactElemen
             >
               <StoreList
                 finder={finder}
-                selectedId={camera.selected?.id}
+                selected={finder.field.composing ? undefined : camera.selected}
+                renderScrollComponent={scrollable}
                 hiddenHeight={full - heights[stop]}
                 onOpen={open}
                 onShowOnMap={(store) => {

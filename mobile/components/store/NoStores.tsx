@@ -14,7 +14,7 @@ export function NoStores({ finder }: { finder: StoreFinder }): ReactElement | nu
   const note = { icon: 'search', title: t('stores.none') } as const;
   if (filters.length > 0) {
     const whyNone = filters.join() === 'starred' ? 'stores.noneStarred' : 'stores.noneFiltered';
-    const action = { label: t('stores.clearFilters'), onPress: () => finder.setFilters([]) };
+    const action = { label: t('stores.clearFilters'), onPress: finder.clearFilters };
     return <ListNote {...note} body={t(listed ? 'stores.nearestInstead' : whyNone)} action={action} />;
   }
   if (results.kind !== 'names')
@@ -23,7 +23,7 @@ export function NoStores({ finder }: { finder: StoreFinder }): ReactElement | nu
     <ListNote
       {...note}
       body={t('stores.noneHint')}
-      action={{ label: t('stores.startOver'), onPress: finder.clearText }}
+      action={{ label: t('stores.startOver'), onPress: () => finder.field.replace('') }}
     />
   );
 }

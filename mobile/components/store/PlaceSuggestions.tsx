@@ -55,7 +55,8 @@ function OtherPlaces({ places, finder }: { places: Place[]; finder: StoreFinder 
 /** Everything to do with taking the typed text as a place: the offer, the wait, a failure, and namesakes. */
 export function PlaceSuggestions({ finder }: { finder: StoreFinder }): ReactElement | null {
   const { t } = useTranslation();
-  const { lookup, query, origin, searchPlace } = finder;
+  const { lookup, origin, searchPlace } = finder;
+  const { query } = finder.field;
   switch (lookup.status) {
     case 'idle':
     case 'searching': {
@@ -65,8 +66,7 @@ export function PlaceSuggestions({ finder }: { finder: StoreFinder }): ReactElem
         <View style={styles.ruled}>
           <Row
             icon="map-outline"
-            label={t('stores.searchAround', { query: shortened(query) })}
-            detail={t(busy ? 'stores.searchingPlace' : 'stores.searchAroundHint')}
+            label={busy ? t('stores.searchingPlace') : t('stores.searchAround', { query: shortened(query) })}
             right={busy ? <ActivityIndicator aria-hidden color={colors.primary} /> : undefined}
             onPress={searchPlace}
           />

@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/Text';
 import type { StoreFinder } from '@/hooks/useStoreFinder';
 import { shortened } from '@/utils/storeWording';
 
-function titleOf({ results, origin, query, filters }: StoreFinder, t: TFunction): string {
-  if (results.kind === 'names') return t('stores.matching', { query: shortened(query) });
+function titleOf({ results, origin, field, filters }: StoreFinder, t: TFunction): string {
+  if (results.kind === 'names') return t('stores.matching', { query: shortened(field.query) });
   if (filters.includes('starred')) return t('stores.starredStores');
   if (!origin) return t('stores.everywhere');
   if (origin.kind !== 'place') return t(origin.kind === 'device' ? 'stores.nearYou' : 'stores.nearArea');

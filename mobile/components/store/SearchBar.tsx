@@ -1,124 +1,64 @@
-import { STORE_FILTERS } from '@restaurant-coupon/core/stores/filters';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
-import { Icon } from '@/components/ui/Icon';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { colors } from '@/constants/colors';
-import { GUTTER, radius, shadows, spacing, TOUCH_TARGET } from '@/constants/layout';
-import { typography } from '@/constants/typography';
-import { useLatched } from '@/hooks/useLatched';
+import { CONTROL_HEIGHT, GUTTER, radius, shadows, spacing } from '@/constants/layout';
 import type { StoreFinder } from '@/hooks/useStoreFinder';
-import { FEATURE_ICONS } from './featureIcons';
+import { FilterChips } from './FilterChips';
+import { FilterSheet } from './FilterSheet';
+import { SearchInput } from './SearchInput';
 
-/** The search field and the filters. The field is uncontrolled: a controlled one breaks kana conversion on iOS. */
+/** The search field, the filter button beside it, and under them the filters that are on. */
 export function SearchBar({ finder }: { finder: StoreFinder }): ReactElement {
   const { t } = useTranslation();
-  const { field, composing, filters, setFilters } = finder;
-  const input = useRef<TextInput>(null);
-  const firstText = useLatched(field.text, field.revision);
-
-  const clear = (): void => {
-    input.current?.clear();
-    finder.type('');
-  };
-
+  const [choosing, setChoosing] = useState(false);
+  const filtering = finder.filters.length > 0;
   return (
     <>
-      <View style={[styles.field, composing && styles.focused]}>
-        {composing ? (
-          <IconButton
-            icon="arrow-back"
-            color="primary"
-            label={t('stores.endSearch')}
-            onPress={finder.stopComposing}
-          />
-        ) : (
-          <View style={styles.glass}>
-            <Icon name="search" color="textSecondary" />
-          </View>
-        )}
-        <TextInput
-          key={field.revision}
-          ref={input}
-          testID="store-search"
-          role="searchbox"
-          aria-label={t('stores.searchLabel')}
-          placeholder={t('stores.searchLabel')}
-          placeholderTextColor={colors.textSecondary}
-          defaultValue={firstText}
-          enterKeyHint="search"
-          autoCapitalize="none"
-          autoComplete="off"
-          spellCheck={false}
-          maxFontSizeMultiplier={1.5}
-          onChangeText={finder.type}
-          onFocus={finder.startComposing}
-          onSubmitEditing={finder.submit}
-          style={styles.input}
+      <View style={styles.line}>
+        <SearchInput field={finder.field} onSubmit={finder.submit} />
+        <IconButton
+          icon="options-outline"
+          color={filtering ? 'inverse' : 'text'}
+          label={t('stores.filters')}
+          aria-expanded={choosing}
+          onPress={() => setChoosing(true)}
+          style={[styles.square, filtering && styles.filtering]}
         />
-        {field.text !== '' && (
-          <IconButton
-            icon="close-circle"
-            color="textSecondary"
-            label={t('stores.clearText')}
-            onPress={clear}
-          />
-        )}
       </View>
-      <ScrollView
-        horizontal
-        role="group"
-        aria-label={t('stores.filters')}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        {STORE_FILTERS.map((filter) => {
-          const on = filters.includes(filter);
-          return (
-            <Chip
-              key={filter}
-              role="checkbox"
-              label={t(`stores.${filter}`)}
-              icon={FEATURE_ICONS[filter]}
-              selected={on}
-              onPress={() =>
-                setFilters(on ? filters.filter((other) => other !== filter) : [...filters, filter])
-              }
-            />
-          );
-        })}
-      </ScrollView>
+      {filtering && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.strip}
+          contentContainerStyle={styles.chips}
+        >
+          <FilterChips offered={finder.filters} finder={finder} />
+        </ScrollView>
+      )}
+      {choosing && <FilterSheet finder={finder} onClose={() => setChoosing(false)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  field: {
-    alignItems: 'center',
-    backgroundColor: colors.background,
-    borderColor: colors.background,
-    borderRadius: radius.lg,
-    borderWidth: 2,
-    boxShadow: shadows.floating,
+  line: {
     flexDirection: 'row',
+    gap: spacing.sm,
+    marginBottom: spacing.sm,
     marginHorizontal: GUTTER,
     marginTop: spacing.md,
   },
-  glass: { alignItems: 'center', width: TOUCH_TARGET },
-  focused: { borderColor: colors.primary },
-  input: {
-    ...typography.input,
-    color: colors.text,
-    flex: 1,
-    minHeight: 46,
-    minWidth: 0,
-    // The box around the field shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-    paddingHorizontal: 0,
+  square: {
+    backgroundColor: colors.background,
+    borderRadius: radius.lg,
+    boxShadow: shadows.floating,
+    height: CONTROL_HEIGHT,
+    width: CONTROL_HEIGHT,
   },
-  chips: { gap: spacing.sm, paddingHorizontal: GUTTER, paddingVertical: spacing.xs },
+  filtering: { backgroundColor: colors.primary },
+  strip: { alignSelf: 'flex-start', flexGrow: 0, marginTop: -spacing.xs, maxWidth: '100%' },
+  chips: { gap: spacing.sm, paddingBottom: spacing.xs, paddingHorizontal: GUTTER },
 });

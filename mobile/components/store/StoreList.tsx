@@ -1,7 +1,7 @@
 import type { Store } from '@restaurant-coupon/core/contract/catalog';
 import type { Listing } from '@restaurant-coupon/core/stores/nearby';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { Platform, View } from 'react-native';
 import type { StoreFinder } from '@/hooks/useStoreFinder';
 import { LocationBanner } from './LocationBanner';
@@ -10,9 +10,10 @@ import { PlaceSuggestions } from './PlaceSuggestions';
 import { RecentSearches } from './RecentSearches';
 import { StoreRow } from './StoreRow';
 
-interface Props {
+interface Props extends Pick<FlashListProps<Listing>, 'renderScrollComponent'> {
   finder: StoreFinder;
-  selectedId?: string;
+  /** The store chosen on the map. It heads the list, which does not scroll until its sheet is full. */
+  selected?: Listing;
   /** How much of the list's foot is below the edge of the screen. */
   hiddenHeight?: number;
   onOpen: (store: Store) => void;
@@ -23,48 +24,42 @@ const NEVER_ANCHOR = { disabled: true };
 // In a browser any scroll counts as a drag, and the list scrolls itself at each keystroke.
 const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 
-export function StoreList({
-  finder,
-  selectedId,
-  hiddenHeight = 0,
-  onOpen,
-  onShowOnMap,
-}: Props): ReactElement {
+export function StoreList(props: Props): ReactElement {
+  const { finder, selected, hiddenHeight = 0, renderScrollComponent, onOpen, onShowOnMap } = props;
   const list = useRef<FlashListRef<Listing>>(null);
-  const { results, now, question, query, lookup } = finder;
-  const showRecent = finder.composing && !query;
+  const { results, now, question, lookup } = finder;
+  const { query, composing } = finder.field;
+  const showRecent = composing && !query;
+  const selectedId = selected?.store.id;
+  const others = useMemo(
+    () => results.listings.filter(({ store }) => store.id !== selectedId),
+    [results, selectedId],
+  );
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
-  }, [question, query, lookup, showRecent]);
+  }, [question, query, lookup, showRecent, selectedId]);
 
-  const reveal = useEffectEvent(async (id: string | undefined) => {
-    const index = results.listings.findIndex(({ store }) => store.id === id);
-    if (index < 0) return;
-    await list.current?.scrollToIndex({ index, animated: false });
-    // That measures the rows, but stops short of the last few, since it does not count the footer.
-    const offset = list.current?.getLayout(index)?.y;
-    if (offset !== undefined)
-      list.current?.scrollToOffset({ offset, animated: false, skipFirstItemOffset: false });
-  });
-  useEffect(() => void reveal(selectedId), [selectedId]);
+  const row = (listing: Listing): ReactElement => (
+    <StoreRow
+      listing={listing}
+      now={now}
+      selected={listing === selected}
+      onOpen={onOpen}
+      onShowOnMap={onShowOnMap}
+    />
+  );
 
   return (
     <FlashList
       ref={list}
-      data={results.listings}
+      data={others}
       keyExtractor={({ store }) => store.id}
-      renderItem={({ item }) => (
-        <StoreRow
-          listing={item}
-          now={now}
-          selected={item.store.id === selectedId}
-          onOpen={onOpen}
-          onShowOnMap={onShowOnMap}
-        />
-      )}
+      renderItem={({ item }) => row(item)}
+      renderScrollComponent={renderScrollComponent}
       ListHeaderComponent={
         <>
+          {selected && row(selected)}
           {showRecent && <RecentSearches onChoose={finder.repeat} />}
           {finder.followsDevice && !query && <LocationBanner location={finder.location} />}
           <PlaceSuggestions finder={finder} />

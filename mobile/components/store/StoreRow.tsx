@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
     minWidth: TILE_WIDTH,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
   },
   disc: { backgroundColor: colors.tint, borderRadius: radius.pill, padding: spacing.sm },

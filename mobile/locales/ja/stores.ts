@@ -1,13 +1,12 @@
 export const stores = {
   title: '店舗',
 
-  searchLabel: '店舗名・地名・駅名で検索',
+  searchLabel: '店舗名・地名・駅名',
   clearText: '検索をクリア',
   endSearch: '入力を終了',
   recent: '最近の検索',
   clearRecent: '履歴を消去',
   searchAround: '「{{query}}」周辺を検索',
-  searchAroundHint: '地名・駅名・住所・郵便番号から探します',
   searchingPlace: '場所を検索しています',
   whichPlace: 'どちらの場所ですか？',
   otherPlaces: 'ほかの場所をお探しですか？（{{count}}件）',
@@ -21,6 +20,8 @@ export const stores = {
   kind_neighbourhood: '町名',
 
   filters: '絞り込み',
+  resetFilters: 'リセット',
+  showCount: '{{count}}店舗を表示',
   clearFilters: '絞り込みを解除',
   openNow: '営業中',
   parking: '駐車場',
@@ -56,7 +57,7 @@ export const stores = {
   noneWithin: '{{km}} km以内にはありません',
   noName: '店舗名には一致しません',
   none: '店舗が見つかりません',
-  noneHint: '市区町村名や駅名、ひらがなでもお試しください。',
+  noneHint: '地名や駅名、郵便番号でもお試しください。',
   startOver: '一覧に戻る',
   noneFiltered: '絞り込みの条件に合う店舗がありません。',
   noneStarred: '店舗の☆を押すと、ここに表示されます。',
@@ -104,7 +105,5 @@ export const stores = {
   noCoupons: '現在、この店舗で使えるクーポンはありません。',
   allCoupons: '{{count}}件をすべて表示',
   cannotOpen: 'アプリを開けませんでした',
-  goneTitle: 'この店舗は見つかりません',
-  goneBody: '閉店または移転した可能性があります。',
-  findAnother: 'ほかの店舗を探す',
+  gone: 'この店舗は見つかりません',
 };

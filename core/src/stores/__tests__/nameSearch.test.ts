@@ -55,7 +55,7 @@ it.each(['shinjukunishiguchi', 'しんじゅくにしぐち', '新宿西口店']
   },
 );
 
-it.each(['', ' 　', '🍣', '.*', '(a+)+$', '[', '\\', '\0', '\ud83c', 'し'.repeat(10_000)])(
+it.each(['', ' 　', 'aaaa', 'sss', '🍣', '.*', '(a+)+$', '[', '\\', '\0', '\ud83c', 'し'.repeat(10_000)])(
   'finds nothing for bad input %#',
   (query) => {
     expect(names(query)).toEqual([]);
@@ -70,6 +70,7 @@ it('finds what folding and scanning every store finds', () => {
       fc.array(fc.record({ name: text(8), kana: text(8) }), { minLength: 10 }),
       text(4),
       (rows, query) => {
+        fc.pre(!/([a-z])\1\1/i.test(query));
         const listings = byDistance(rows.map(storeWith), null);
         const words = query.split(' ').filter(foldSpelling);
         const expected = listings.filter(({ store: { name, kana } }) => {

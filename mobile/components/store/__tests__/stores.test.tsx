@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import * as Location from 'expo-location';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, ScrollView } from 'react-native';
 import { launch, press, setAppState, wait } from '@/testing/app';
 import { aStore } from '@/testing/fixtures';
 import { standIn } from '@/testing/standIn';
@@ -33,6 +33,11 @@ jest.mock('react-native-maps', () => {
   }
   return { __esModule: true, default: NativeMap, Marker: 'Marker', Circle: 'Circle' };
 });
+
+// The sheet gives the list a function to render, as the real one does.
+jest
+  .spyOn(require('@gorhom/bottom-sheet'), 'useBottomSheetScrollableCreator')
+  .mockReturnValue((props) => <ScrollView {...props} />);
 
 const BANNER = 'Turn on location to see nearby stores';
 const FIX = { coords: { latitude: 35.66, longitude: 139.7 } };
