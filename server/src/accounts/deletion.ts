@@ -1,6 +1,6 @@
 import { eraseBanquetContacts } from '../banquets/eraseContacts';
 import type { ServerContext } from '../context';
-import { transaction } from '../db/transaction';
+import { enqueue, transaction } from '../db/transaction';
 import { forgetResults } from '../http/idempotency';
 import type { Account } from './members';
 import { forgetTries } from './throttle';
@@ -20,9 +20,9 @@ const OWN_TABLES = [
 /** Visits stay under the bare id, so that a till's repeat or void of a receipt is still answered. */
 export async function deleteAccount({ db }: ServerContext, { id, email }: Account): Promise<void> {
   await transaction(db, async (trx) => {
-    await trx.updateTable('members').set(ERASED).where('id', '=', id).execute();
-    for (const table of OWN_TABLES) await trx.deleteFrom(table).where('memberId', '=', id).execute();
-    await trx.deleteFrom('benefits').where('holder', '=', id).execute();
+    await enqueue(trx, trx.updateTable('members').set(ERASED).where('id', '=', id));
+    for (const table of OWN_TABLES) await enqueue(trx, trx.deleteFrom(table).where('memberId', '=', id));
+    await enqueue(trx, trx.deleteFrom('benefits').where('holder', '=', id));
     await eraseBanquetContacts(trx, id);
     await forgetResults(trx, id, email);
     await forgetTries(trx, email);

@@ -2,6 +2,7 @@ import type { Member } from '@restaurant-coupon/core/contract/accounts';
 import { type CalendarDate, type Instant, japanIso } from '@restaurant-coupon/core/time/japanTime';
 import type { SelectQueryBuilder } from 'kysely';
 import { isPostgres } from '../db/dialect';
+import { precompiled } from '../db/precompiled';
 import type { Database, Schema, Trx } from '../db/schema';
 
 /** A member who is not deleted. */
@@ -26,10 +27,13 @@ export function profileOf({ id, email, nickname, birthday, registeredAt }: Accou
   return { id, email, nickname, birthday, registeredAt: japanIso(registeredAt) };
 }
 
-/** Waits for any change to the account, such as its deletion, and holds off others until `trx` ends. */
-export function holdAccount(trx: Trx, id: string): Promise<Account | undefined> {
-  return accounts(trx)
+const lockAccount = precompiled((db, id: string) =>
+  accounts(db)
     .where('id', '=', id)
-    .$if(isPostgres(trx), (query) => query.forUpdate())
-    .executeTakeFirst();
+    .$if(isPostgres(db), (query) => query.forUpdate()),
+);
+
+/** Waits for any change to the account, such as its deletion, and holds off others until `trx` ends. */
+export async function holdAccount(trx: Trx, id: string): Promise<Account | undefined> {
+  return (await trx.executeQuery(lockAccount(trx, id))).rows[0];
 }

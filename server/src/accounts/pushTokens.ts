@@ -1,5 +1,5 @@
 import type { ServerContext } from '../context';
-import { transaction } from '../db/transaction';
+import { enqueue, transaction } from '../db/transaction';
 import { type Caller, holdCaller } from './caller';
 
 /** One token for each device. Null forgets it. */
@@ -16,10 +16,12 @@ export async function savePushToken(
   const saved = { memberId: caller.account?.id ?? null, token, updatedAt: clock.now() };
   await transaction(db, async (trx) => {
     await holdCaller(trx, caller);
-    await trx
-      .insertInto('pushTokens')
-      .values({ holder, ...saved })
-      .onConflict((conflict) => conflict.column('holder').doUpdateSet(saved))
-      .execute();
+    await enqueue(
+      trx,
+      trx
+        .insertInto('pushTokens')
+        .values({ holder, ...saved })
+        .onConflict((conflict) => conflict.column('holder').doUpdateSet(saved)),
+    );
   });
 }

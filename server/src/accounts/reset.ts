@@ -3,7 +3,7 @@ import { HOUR, type Instant } from '@restaurant-coupon/core/time/japanTime';
 import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 import type { Trx } from '../db/schema';
-import { transaction } from '../db/transaction';
+import { enqueue, transaction } from '../db/transaction';
 import { digest } from '../digest';
 import { idempotent } from '../http/idempotency';
 import { clearFailures } from '../http/lockout';
@@ -25,16 +25,18 @@ function hashCode(email: string, code: string): string {
 /** Replaces any earlier code. */
 export async function issueResetCode(
   { db, clock }: ServerContext,
-  { id, email }: Account,
+  { id, email }: Pick<Account, 'id' | 'email'>,
 ): Promise<{ code: string; expiresAt: Instant }> {
   const code = randomDigits(CODE_LENGTH);
   const issued = { codeHash: hashCode(email, code), expiresAt: clock.now() + CODE_LIFETIME };
   await transaction(db, async (trx) => {
-    await trx
-      .insertInto('resetCodes')
-      .values({ memberId: id, ...issued })
-      .onConflict((conflict) => conflict.column('memberId').doUpdateSet(issued))
-      .execute();
+    await enqueue(
+      trx,
+      trx
+        .insertInto('resetCodes')
+        .values({ memberId: id, ...issued })
+        .onConflict((conflict) => conflict.column('memberId').doUpdateSet(issued)),
+    );
     await clearFailures(trx, RESET_CODE_TRIES, email);
   });
   return { code, expiresAt: issued.expiresAt };
@@ -71,8 +73,8 @@ export async function resetPassword(
   return idempotent(context, request, reset.email, async (trx) => {
     const now = context.clock.now();
     const account = await spendCode(trx, reset, now);
-    await trx.updateTable('members').set({ passwordHash }).where('id', '=', account.id).execute();
-    await trx.deleteFrom('sessions').where('memberId', '=', account.id).execute();
+    await enqueue(trx, trx.updateTable('members').set({ passwordHash }).where('id', '=', account.id));
+    await enqueue(trx, trx.deleteFrom('sessions').where('memberId', '=', account.id));
     await forgetTries(trx, reset.email);
     return openSession(trx, account, deviceId, now);
   });

@@ -1,8 +1,9 @@
 import type { Session } from '@restaurant-coupon/core/contract/accounts';
 import { DAY, type Instant } from '@restaurant-coupon/core/time/japanTime';
 import type { ServerContext } from '../context';
+import { lookup } from '../db/lookup';
 import type { Trx } from '../db/schema';
-import { transaction } from '../db/transaction';
+import { enqueue, transaction } from '../db/transaction';
 import { digest } from '../digest';
 import { adoptGuestDraw } from '../lottery/draws';
 import { type Account, accounts, profileOf } from './members';
@@ -10,6 +11,13 @@ import { randomToken } from './secrets';
 
 /** Counted from a session's last day of use. */
 const SESSION_LIFETIME = 400 * DAY;
+
+const findSession = lookup('tokenHash', (db, ...hashes) =>
+  accounts(db)
+    .innerJoin('sessions', 'sessions.memberId', 'members.id')
+    .select(['tokenHash', 'expiresAt'])
+    .where('tokenHash', 'in', hashes),
+);
 
 /** Signs the member in. What the device gained as a guest joins the account. */
 export async function openSession(
@@ -20,13 +28,15 @@ export async function openSession(
 ): Promise<Session> {
   const token = randomToken();
   const memberId = account.id;
-  await trx
-    .insertInto('sessions')
-    .values({ tokenHash: digest(token), memberId, expiresAt: now + SESSION_LIFETIME })
-    .execute();
+  await enqueue(
+    trx,
+    trx
+      .insertInto('sessions')
+      .values({ tokenHash: digest(token), memberId, expiresAt: now + SESSION_LIFETIME }),
+  );
   if (deviceId) {
-    await trx.updateTable('benefits').set({ holder: memberId }).where('holder', '=', deviceId).execute();
-    await trx.updateTable('pushTokens').set({ memberId }).where('holder', '=', deviceId).execute();
+    await enqueue(trx, trx.updateTable('benefits').set({ holder: memberId }).where('holder', '=', deviceId));
+    await enqueue(trx, trx.updateTable('pushTokens').set({ memberId }).where('holder', '=', deviceId));
     await adoptGuestDraw(trx, deviceId, memberId, now);
   }
   return { token, member: profileOf(account) };
@@ -39,11 +49,7 @@ export async function resumeSession(
 ): Promise<Account | undefined> {
   const tokenHash = digest(token);
   const now = clock.now();
-  const session = await accounts(db)
-    .innerJoin('sessions', 'sessions.memberId', 'members.id')
-    .select('expiresAt')
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const session = await findSession(db, tokenHash);
   if (!session || session.expiresAt <= now) return undefined;
 
   const expiresAt = now + SESSION_LIFETIME;
@@ -60,8 +66,8 @@ export async function closeSession(
   deviceId: string | undefined,
 ): Promise<void> {
   await transaction(db, async (trx) => {
-    await trx.deleteFrom('sessions').where('tokenHash', '=', digest(token)).execute();
+    await enqueue(trx, trx.deleteFrom('sessions').where('tokenHash', '=', digest(token)));
     if (!deviceId) return;
-    await trx.updateTable('pushTokens').set({ memberId: null }).where('holder', '=', deviceId).execute();
+    await enqueue(trx, trx.updateTable('pushTokens').set({ memberId: null }).where('holder', '=', deviceId));
   });
 }

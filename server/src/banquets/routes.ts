@@ -7,7 +7,7 @@ import { signInRequired } from '../accounts/refusals';
 import { idempotent } from '../http/idempotency';
 import { invalidInput, Refusal } from '../http/refusal';
 import type { Routes } from '../http/routes';
-import { TILL_SECURITY, tillAuthenticator } from '../till/keys';
+import { requireTill, TILL_SECURITY } from '../till/keys';
 import { listBanquets, listedBanquetSchema } from './list';
 
 function noBanquets(): Refusal {
@@ -47,7 +47,7 @@ const dinerRoutes: Routes = (app, context) => {
 };
 
 const storeRoutes: Routes = (app, context) => {
-  const storeOf = guard(app, tillAuthenticator(context));
+  const storeOf = guard(app, (request) => requireTill(context, request));
   const schema = { security: TILL_SECURITY, response: { 200: listedBanquetSchema.array() } };
   app.get('/till/banquets', { schema }, (request) => listBanquets(context, { store: storeOf(request) }));
 };

@@ -20,36 +20,49 @@ import { enqueue } from '../db/transaction';
 import type { CardRow } from '../stamps/tables';
 import type { BenefitRow } from './tables';
 
-type Terms = Pick<BenefitRow, 'holder' | 'kind' | 'issuedAt' | 'validUntil'> & Partial<BenefitRow>;
+/** What a holder is due. */
+export type Award = Pick<BenefitRow, 'holder' | 'kind' | 'issuedAt' | 'validUntil'> & {
+  coupon: Coupon;
+  level?: number;
+  year?: number;
+  dessertOptions?: string[];
+};
 
 /** The copy of the coupon carries the benefit's own dates, so that a screen has one deadline to show. */
-export function newBenefit(coupon: Coupon, terms: Terms): BenefitRow {
-  const dates = { validFrom: japanIso(terms.issuedAt), validUntil: japanIso(terms.validUntil) };
+export function newBenefit(award: Award): BenefitRow {
+  const { holder, kind, issuedAt, validUntil, level = null, year = null, dessertOptions = [] } = award;
   return {
     id: randomUUID(),
-    coupon: JSON.stringify({ ...coupon, ...dates }),
-    level: null,
-    year: null,
-    dessertOptions: '[]',
+    holder,
+    kind,
+    level,
+    year,
+    coupon: JSON.stringify({
+      ...award.coupon,
+      validFrom: japanIso(issuedAt),
+      validUntil: japanIso(validUntil),
+    }),
+    issuedAt,
+    validUntil,
+    dessertOptions: JSON.stringify(dessertOptions),
     chosenDessert: null,
     usedAt: null,
-    ...terms,
   };
 }
 
 /** One for each stage that the card has ever reached and whose coupon is valid now. */
-export function stageBenefits({ stages, coupons }: Catalog, card: CardRow, now: Instant): BenefitRow[] {
+export function stageAwards({ stages, coupons }: Catalog, card: CardRow, now: Instant): Award[] {
   const reached = Math.max(card.bestLevel, stageLevel(stages, card.total));
   return stages.flatMap(({ level, couponId }) => {
     const coupon = coupons.get(couponId);
     if (level > reached || !coupon || !isValidAt(coupon, now)) return [];
     const validUntil = Date.parse(coupon.validUntil);
-    return newBenefit(coupon, { holder: card.memberId, kind: 'stage', level, issuedAt: now, validUntil });
+    return { coupon, holder: card.memberId, kind: 'stage', level, issuedAt: now, validUntil };
   });
 }
 
 /** The benefit of the birthday period that holds `now`, if there is one. */
-export function birthdayBenefits(catalog: Catalog, account: Account, now: Instant): BenefitRow[] {
+export function birthdayAwards(catalog: Catalog, account: Account, now: Instant): Award[] {
   const today = japanDate(now);
   const { year, issuedOn, lastDay } = birthdayPeriod(
     account.birthday,
@@ -59,14 +72,15 @@ export function birthdayBenefits(catalog: Catalog, account: Account, now: Instan
   const coupon = issuedOn <= today && offeredCoupon(catalog, 'birthday', now);
   if (!coupon) return [];
   return [
-    newBenefit(coupon, {
+    {
+      coupon,
       holder: account.id,
       kind: 'birthday',
       year,
       issuedAt: startOfDate(issuedOn),
       validUntil: endOfDate(lastDay),
-      dessertOptions: JSON.stringify(catalog.settings.dessertOptions),
-    }),
+      dessertOptions: catalog.settings.dessertOptions,
+    },
   ];
 }
 

@@ -7,7 +7,7 @@ import { precompiled } from '../db/precompiled';
 import type { Database } from '../db/schema';
 import { transaction } from '../db/transaction';
 import { readCards } from '../stamps/cards';
-import { birthdayBenefits, issueBenefits, stageBenefits } from './issue';
+import { type Award, birthdayAwards, issueBenefits, newBenefit, stageAwards } from './issue';
 import type { BenefitRow } from './tables';
 import { benefitView } from './view';
 
@@ -25,14 +25,10 @@ async function readHeld(db: Database, caller: Caller): Promise<BenefitRow[]> {
   return (await db.executeQuery(selectHeld(db, ...holdersOf(caller)))).rows;
 }
 
-async function earned(
-  { db, catalog }: ServerContext,
-  { account }: Caller,
-  now: Instant,
-): Promise<BenefitRow[]> {
+async function earned({ db, catalog }: ServerContext, { account }: Caller, now: Instant): Promise<Award[]> {
   if (!account) return [];
   const [[card] = []] = await readCards(db, account.id);
-  return card ? [...stageBenefits(catalog, card, now), ...birthdayBenefits(catalog, account, now)] : [];
+  return card ? [...stageAwards(catalog, card, now), ...birthdayAwards(catalog, account, now)] : [];
 }
 
 /** Newest first. Whatever has fallen due is issued on the way, so no timer has to have run. */
@@ -40,12 +36,13 @@ export async function listBenefits(context: ServerContext, caller: Caller): Prom
   const now = context.clock.now();
   let held = await readHeld(context.db, caller);
   const due = (await earned(context, caller, now)).filter(
-    ({ level, year }) => !held.some((benefit) => benefit.level === level && benefit.year === year),
+    ({ level = null, year = null }) =>
+      !held.some((benefit) => benefit.level === level && benefit.year === year),
   );
   if (due.length > 0) {
     held = await transaction(context.db, async (trx) => {
       await holdCaller(trx, caller);
-      await issueBenefits(trx, due);
+      await issueBenefits(trx, due.map(newBenefit));
       return readHeld(trx, caller);
     });
   }

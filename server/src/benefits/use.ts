@@ -2,7 +2,7 @@ import type { Benefit, BenefitUse } from '@restaurant-coupon/core/contract/benef
 import type { Instant } from '@restaurant-coupon/core/time/japanTime';
 import { type Caller, holdersOf } from '../accounts/caller';
 import type { ServerContext } from '../context';
-import { lock, transaction } from '../db/transaction';
+import { enqueue, lock, transaction } from '../db/transaction';
 import { invalidInput, notFound, Refusal } from '../http/refusal';
 import type { BenefitRow } from './tables';
 import { benefitView } from './view';
@@ -48,7 +48,7 @@ function changeBenefit(
         chosenDessert: { ja: '一覧からデザートを選んでください', en: 'Choose a dessert from the list' },
       });
     }
-    if (change) await trx.updateTable('benefits').set(change).where('id', '=', id).execute();
+    if (change) await enqueue(trx, trx.updateTable('benefits').set(change).where('id', '=', id));
     return changed;
   });
 }

@@ -10,7 +10,8 @@ export function offeredCoupon(
   at: Instant,
 ): Coupon | undefined {
   const chosenId = catalog.settings[`${kind}CouponId`];
-  return [...catalog.coupons.values()].find(
-    (coupon) => (chosenId ? coupon.id === chosenId : coupon.kind === kind) && isValidAt(coupon, at),
-  );
+  for (const coupon of catalog.coupons.values()) {
+    if ((chosenId ? coupon.id === chosenId : coupon.kind === kind) && isValidAt(coupon, at)) return coupon;
+  }
+  return undefined;
 }

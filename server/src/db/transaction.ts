@@ -1,12 +1,17 @@
 import { type Compilable, type CompiledQuery, sql } from 'kysely';
 import { isPostgres } from './dialect';
 import { errorCode } from './errors';
+import { precompiled } from './precompiled';
 import type { Database, Trx } from './schema';
 
 const DEADLOCK = '40P01';
 const MAX_ATTEMPTS = 4;
 
 export const UNAWAITED = '/* unawaited */ ';
+
+const takeLock = precompiled((db, name: string) =>
+  db.selectNoFrom(sql`pg_advisory_xact_lock(hashtextextended(${name}, 0))`.as('locked')),
+);
 
 /**
  * Commits durably, or rolls back if `work` throws. `work` runs again after a deadlock.
@@ -38,6 +43,5 @@ export async function enqueue(trx: Trx, statement: Compilable | CompiledQuery): 
  * until this one ends. SQLite has one writer at a time already.
  */
 export async function lock(trx: Trx, name: string): Promise<void> {
-  if (!isPostgres(trx)) return;
-  await enqueue(trx, trx.selectNoFrom(sql`pg_advisory_xact_lock(hashtextextended(${name}, 0))`.as('locked')));
+  if (isPostgres(trx)) await enqueue(trx, takeLock(trx, name));
 }

@@ -2,13 +2,21 @@ import { HEADERS } from '@restaurant-coupon/core/contract/http';
 import { DAY } from '@restaurant-coupon/core/time/japanTime';
 import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
-import type { Database, Trx } from '../db/schema';
-import { lock, transaction } from '../db/transaction';
+import { precompiled } from '../db/precompiled';
+import type { Schema, Trx } from '../db/schema';
+import { enqueue, lock, transaction } from '../db/transaction';
 import { digest } from '../digest';
 import { invalidInput, Refusal } from './refusal';
 import { seal, unseal } from './seal';
 
 const MAX_KEY_LENGTH = 255;
+
+const selectResult = precompiled((db, key: string) =>
+  db.selectFrom('idempotentResults').select('sealed').where('key', '=', key),
+);
+const insertResult = precompiled((db, result: Schema['idempotentResults']) =>
+  db.insertInto('idempotentResults').values(result),
+);
 
 function keyReused(): Refusal {
   return new Refusal(409, 'idempotency_key_reused', {
@@ -39,11 +47,7 @@ export async function idempotent<T>(
   const secret = JSON.stringify([given, request.params, request.body]);
   return transaction(db, async (trx) => {
     await lock(trx, key);
-    const first = await trx
-      .selectFrom('idempotentResults')
-      .select('sealed')
-      .where('key', '=', key)
-      .executeTakeFirst();
+    const [first] = (await trx.executeQuery(selectResult(trx, key))).rows;
     if (first) {
       const json = unseal(first.sealed, secret);
       if (json === undefined) throw keyReused();
@@ -51,15 +55,15 @@ export async function idempotent<T>(
     }
     const result = await write(trx);
     const sealed = seal(JSON.stringify({ result }), secret);
-    await trx
-      .insertInto('idempotentResults')
-      .values({ key, caller: digest(caller), sealed, expiresAt: clock.now() + DAY })
-      .execute();
+    await enqueue(
+      trx,
+      insertResult(trx, { key, caller: digest(caller), sealed, expiresAt: clock.now() + DAY }),
+    );
     return result;
   });
 }
 
 /** Erases what `idempotent` remembers for these callers. */
-export async function forgetResults(db: Database, ...callers: [string, ...string[]]): Promise<void> {
-  await db.deleteFrom('idempotentResults').where('caller', 'in', callers.map(digest)).execute();
+export async function forgetResults(trx: Trx, ...callers: [string, ...string[]]): Promise<void> {
+  await enqueue(trx, trx.deleteFrom('idempotentResults').where('caller', 'in', callers.map(digest)));
 }

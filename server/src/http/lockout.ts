@@ -1,6 +1,7 @@
 import type { Instant } from '@restaurant-coupon/core/time/japanTime';
-import type { Database, Trx } from '../db/schema';
-import { lock } from '../db/transaction';
+import { precompiled } from '../db/precompiled';
+import type { Trx } from '../db/schema';
+import { enqueue, lock } from '../db/transaction';
 import { digest } from '../digest';
 
 /** `tries` failures within any `withinMs` lock a subject, such as a member or an address, for `lockMs`. */
@@ -11,13 +12,17 @@ export interface LockoutRule {
   lockMs: number;
 }
 
+const selectRecord = precompiled((db, key: string) =>
+  db.selectFrom('lockouts').selectAll().where('key', '=', key),
+);
+
 function keyOf(rule: LockoutRule, subject: string): string {
   return digest(`${rule.name}:${subject}`);
 }
 
 async function holdRecord(trx: Trx, key: string): Promise<{ failures: string; lockedUntil: Instant }> {
   await lock(trx, key);
-  const row = await trx.selectFrom('lockouts').selectAll().where('key', '=', key).executeTakeFirst();
+  const [row] = (await trx.executeQuery(selectRecord(trx, key))).rows;
   return row ?? { failures: '[]', lockedUntil: 0 };
 }
 
@@ -51,15 +56,17 @@ export async function recordFailure(
   const next = locks
     ? { failures: '[]', lockedUntil: now + rule.lockMs, expiresAt: now + rule.lockMs }
     : { failures: JSON.stringify(failures), lockedUntil: 0, expiresAt: now + rule.withinMs };
-  await trx
-    .insertInto('lockouts')
-    .values({ key, ...next })
-    .onConflict((conflict) => conflict.column('key').doUpdateSet(next))
-    .execute();
+  await enqueue(
+    trx,
+    trx
+      .insertInto('lockouts')
+      .values({ key, ...next })
+      .onConflict((conflict) => conflict.column('key').doUpdateSet(next)),
+  );
   return locks ? next.lockedUntil : undefined;
 }
 
 /** Forgets the subject's failures and lifts its lock. */
-export async function clearFailures(db: Database, rule: LockoutRule, subject: string): Promise<void> {
-  await db.deleteFrom('lockouts').where('key', '=', keyOf(rule, subject)).execute();
+export async function clearFailures(trx: Trx, rule: LockoutRule, subject: string): Promise<void> {
+  await enqueue(trx, trx.deleteFrom('lockouts').where('key', '=', keyOf(rule, subject)));
 }

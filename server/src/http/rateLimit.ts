@@ -1,22 +1,13 @@
-import { type Instant, MINUTE } from '@restaurant-coupon/core/time/japanTime';
 import type { FastifyRequest, onRequestHookHandler } from 'fastify';
 import ipaddr from 'ipaddr.js';
-import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { isPostgres } from '../db/dialect';
-import type { Database } from '../db/schema';
-import { digest } from '../digest';
 import { Refusal } from './refusal';
+import { databaseCounter, memoryCounter, type Tally } from './requestCounts';
 import type { App } from './routes';
 
 const READS_PER_MINUTE = 6000;
 const WRITES_PER_MINUTE = 300;
-const MAX_ADDRESSES = 100_000;
-
-interface Tally {
-  count: number;
-  expiresAt: Instant;
-}
 
 /** Who a limit applies to. An IPv6 subscriber holds a whole /64, so that counts as one address. */
 export function clientAddress({ ip }: FastifyRequest): string {
@@ -25,39 +16,6 @@ export function clientAddress({ ip }: FastifyRequest): string {
   return address.isIPv4MappedAddress()
     ? address.toIPv4Address().toString()
     : address.parts.slice(0, 4).join(':');
-}
-
-function memoryCounter(): (address: string, now: Instant) => Tally {
-  const tallies = new Map<string, Tally>();
-  let sweepAt = 0;
-  return (address, now) => {
-    if (now >= sweepAt) {
-      for (const [key, { expiresAt }] of tallies) if (expiresAt <= now) tallies.delete(key);
-      sweepAt = now + MINUTE;
-    }
-    let tally = tallies.get(address);
-    if (!tally || tally.expiresAt <= now) {
-      tally = { count: 0, expiresAt: now + MINUTE };
-      if (tallies.size < MAX_ADDRESSES) tallies.set(address, tally);
-    }
-    tally.count++;
-    return tally;
-  };
-}
-
-function countInDatabase(db: Database, key: string, now: Instant): Promise<Tally> {
-  const running = sql`request_counts.expires_at > ${now}`;
-  return db
-    .insertInto('requestCounts')
-    .values({ key: digest(key), count: 1, expiresAt: now + MINUTE })
-    .onConflict((conflict) =>
-      conflict.column('key').doUpdateSet({
-        count: sql`case when ${running} then request_counts.count + 1 else 1 end`,
-        expiresAt: sql`case when ${running} then request_counts.expires_at else excluded.expires_at end`,
-      }),
-    )
-    .returning(['count', 'expiresAt'])
-    .executeTakeFirstOrThrow();
 }
 
 function refusalPast(max: number, { count, expiresAt }: Tally): Refusal | undefined {
@@ -71,6 +29,7 @@ function refusalPast(max: number, { count, expiresAt }: Tally): Refusal | undefi
 
 /** Limits each route by address. Servers that share a PostgreSQL database share the counts of writes. */
 export function limitRates(app: App, { db, clock, environment }: ServerContext): void {
+  const countInDatabase = databaseCounter(db, clock);
   app.addHook('onRoute', (route) => {
     const isRead = [route.method].flat().every((method) => ['GET', 'HEAD', 'OPTIONS'].includes(method));
     const limit = route.config?.limit ?? { perMinute: isRead ? READS_PER_MINUTE : WRITES_PER_MINUTE };
@@ -86,7 +45,7 @@ export function limitRates(app: App, { db, clock, environment }: ServerContext):
         done(refusal);
         return;
       }
-      countInDatabase(db, `${request.method} ${route.url} ${address}`, clock.now()).then(
+      countInDatabase(`${request.method} ${route.url} ${address}`).then(
         (tally) => done(refusalPast(max, tally)),
         done,
       );

@@ -1,11 +1,11 @@
-import { createCipheriv, createDecipheriv, createHash, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, hash, randomBytes } from 'node:crypto';
 
 const CIPHER = 'aes-256-gcm';
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
 
 function keyFrom(secret: string): Buffer {
-  return createHash('sha256').update(`seal:${secret}`).digest();
+  return hash('sha256', `seal:${secret}`, 'buffer');
 }
 
 export function seal(text: string, secret: string): string {

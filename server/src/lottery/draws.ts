@@ -15,10 +15,30 @@ import type { BenefitRow } from '../benefits/tables';
 import { benefitView } from '../benefits/view';
 import { offeredCoupon } from '../catalog/offers';
 import type { ServerContext } from '../context';
-import type { Trx } from '../db/schema';
+import { precompiled } from '../db/precompiled';
+import type { Schema, Trx } from '../db/schema';
+import { enqueue } from '../db/transaction';
 import { Refusal } from '../http/refusal';
 
 const TICKETS = 1_000_000_000;
+
+const insertDraws = precompiled((db, ...draws: Schema['lotteryDraws'][]) =>
+  db
+    .insertInto('lotteryDraws')
+    .values(draws)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('holder'),
+);
+
+const selectDraws = precompiled((db, day: string, ...holders: string[]) =>
+  db
+    .selectFrom('lotteryDraws')
+    // Whoever else uses this device must not see a member's prize.
+    .leftJoin('benefits', (join) => join.onRef('id', '=', 'prizeId').on('benefits.holder', 'in', holders))
+    .selectAll('benefits')
+    .where('day', '=', day)
+    .where('lotteryDraws.holder', 'in', holders),
+);
 
 function nextMidnight(now: Instant): Instant {
   return startOfDate(japanDate(now + DAY));
@@ -58,17 +78,14 @@ export async function drawLottery(
   const validUntil = Math.min(endOfDate(addDays(day, lotteryValidDays)), Date.parse(coupon.validUntil));
   const prize =
     randomInt(TICKETS) < lotteryOdds * TICKETS
-      ? newBenefit(coupon, { holder: caller.holder, kind: 'lottery', issuedAt: now, validUntil })
+      ? newBenefit({ coupon, holder: caller.holder, kind: 'lottery', issuedAt: now, validUntil })
       : undefined;
 
   const holders = holdersOf(caller);
   const draw = { day, asGuest: caller.account ? 0 : 1, prizeId: prize?.id ?? null, drawnAt: now } as const;
-  const entered = await trx
-    .insertInto('lotteryDraws')
-    .values(holders.map((holder) => ({ holder, ...draw })))
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('holder')
-    .execute();
+  const { rows: entered } = await trx.executeQuery(
+    insertDraws(trx, ...holders.map((holder) => ({ holder, ...draw }))),
+  );
   if (entered.length < holders.length) throw alreadyDrawn(now);
   if (prize) await issueBenefits(trx, [prize]);
   return drawView(prize, now);
@@ -80,22 +97,12 @@ export async function lotteryStatus(
 ): Promise<LotteryStatus> {
   const now = clock.now();
   const day = japanDate(now);
-  const holders = holdersOf(caller);
-  const draws = await db
-    .selectFrom('lotteryDraws')
-    .select('prizeId')
-    .where('day', '=', day)
-    .where('holder', 'in', holders)
-    .execute();
+  const { rows: draws } = await db.executeQuery(selectDraws(db, day, ...holdersOf(caller)));
   if (draws.length === 0) {
     const canDraw = offeredCoupon(catalog, 'lottery', now) !== undefined;
     return { canDraw, won: false, nextDrawAt: japanIso(startOfDate(day)) };
   }
-
-  const prizeIds = draws.flatMap(({ prizeId }) => prizeId ?? []);
-  // Whoever else uses this device must not see a member's prize.
-  const prizes = db.selectFrom('benefits').selectAll().where('holder', 'in', holders);
-  const prize = prizeIds.length > 0 ? await prizes.where('id', 'in', prizeIds).executeTakeFirst() : undefined;
+  const prize = draws.find((draw): draw is BenefitRow => draw.id !== null);
   return { canDraw: false, ...drawView(prize, now) };
 }
 
@@ -115,9 +122,11 @@ export async function adoptGuestDraw(
     .returningAll()
     .executeTakeFirst();
   if (!draw) return;
-  await trx
-    .insertInto('lotteryDraws')
-    .values({ ...draw, holder: memberId })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await enqueue(
+    trx,
+    trx
+      .insertInto('lotteryDraws')
+      .values({ ...draw, holder: memberId })
+      .onConflict((conflict) => conflict.doNothing()),
+  );
 }

@@ -4,13 +4,16 @@ import { stageLevel } from '@restaurant-coupon/core/stamps/stages';
 import type { Instant } from '@restaurant-coupon/core/time/japanTime';
 import { precompiled } from '../db/precompiled';
 import type { Database, Trx } from '../db/schema';
+import { enqueue } from '../db/transaction';
 import type { CardRow, Share } from './tables';
 
 export async function openCard(trx: Trx, memberId: string): Promise<void> {
-  await trx
-    .insertInto('stampCards')
-    .values({ memberId, total: 0, bonus: 0, bestLevel: 0, lastVisitAt: null, entries: 0 })
-    .execute();
+  await enqueue(
+    trx,
+    trx
+      .insertInto('stampCards')
+      .values({ memberId, total: 0, bonus: 0, bestLevel: 0, lastVisitAt: null, entries: 0 }),
+  );
 }
 
 const selectCards = precompiled((db, ...memberIds: string[]) =>

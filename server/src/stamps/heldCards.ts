@@ -1,7 +1,7 @@
 import type { StampBalance } from '@restaurant-coupon/core/contract/stamps';
 import { stageLevel } from '@restaurant-coupon/core/stamps/stages';
 import type { Instant } from '@restaurant-coupon/core/time/japanTime';
-import { issueBenefits, stageBenefits } from '../benefits/issue';
+import { issueBenefits, newBenefit, stageAwards } from '../benefits/issue';
 import type { Catalog } from '../catalog/catalog';
 import type { ServerContext } from '../context';
 import { isPostgres } from '../db/dialect';
@@ -111,7 +111,7 @@ export class HeldCards {
     if (this.#entries.length > 0) await enqueue(trx, insertEntries(trx, ...this.#entries));
     await issueBenefits(
       trx,
-      [...this.#promoted].flatMap((card) => stageBenefits(catalog, card, now)),
+      [...this.#promoted].flatMap((card) => stageAwards(catalog, card, now)).map(newBenefit),
     );
   }
 }

@@ -4,6 +4,7 @@ import { signInRequired } from '../accounts/refusals';
 import { randomDigits } from '../accounts/secrets';
 import type { ServerContext } from '../context';
 import type { Trx } from '../db/schema';
+import { enqueue } from '../db/transaction';
 import { HeldCards } from './heldCards';
 import { notEnoughStamps, shareAlreadyOpen, shareWindowClosed } from './refusals';
 import { shareView } from './view';
@@ -23,7 +24,7 @@ export async function issueShare(
   if (card.lastVisitAt === null || held.now > card.lastVisitAt + SHARE_WINDOW) throw shareWindowClosed();
   if (count > card.bonus) throw notEnoughStamps(card.bonus);
 
-  await trx.deleteFrom('shareCodes').where('memberId', '=', memberId).execute();
+  await enqueue(trx, trx.deleteFrom('shareCodes').where('memberId', '=', memberId));
   const expiresAt = held.now + SHARE_CODE_LIFETIME;
   for (let draws = 0; draws < MAX_DRAWS; draws++) {
     const share = await trx

@@ -2,8 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import { bearerToken } from '../accounts/authenticate';
 import { randomToken } from '../accounts/secrets';
 import type { ServerContext } from '../context';
-import { batched } from '../db/batched';
-import { precompiled } from '../db/precompiled';
+import { lookup } from '../db/lookup';
 import { digest } from '../digest';
 import { badTillKey } from './refusals';
 
@@ -29,20 +28,13 @@ export async function revokeTillKeys({ db }: ServerContext, storeId: string): Pr
   return Number(numDeletedRows);
 }
 
-const selectKeys = precompiled((db, ...hashes: string[]) =>
+const findKey = lookup('keyHash', (db, ...hashes) =>
   db.selectFrom('tillKeys').select(['keyHash', 'storeId']).where('keyHash', 'in', hashes),
 );
 
-/** Gives the id of the store whose key a request bears. Nothing is cached, so a revocation is immediate. */
-export function tillAuthenticator({ db }: ServerContext): (request: FastifyRequest) => Promise<string> {
-  const storeOfKey = batched(async (hashes: string[]) => {
-    const { rows: keys } = await db.executeQuery(selectKeys(db, ...new Set(hashes)));
-    const stores = new Map(keys.map(({ keyHash, storeId }) => [keyHash, storeId]));
-    return hashes.map((hash) => stores.get(hash));
-  });
-  return async (request) => {
-    const storeId = await storeOfKey(digest(bearerToken(request)));
-    if (storeId === undefined) throw badTillKey();
-    return storeId;
-  };
+/** The id of the store whose key a request bears. */
+export async function requireTill({ db }: ServerContext, request: FastifyRequest): Promise<string> {
+  const key = await findKey(db, digest(bearerToken(request)));
+  if (!key) throw badTillKey();
+  return key.storeId;
 }

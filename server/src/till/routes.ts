@@ -1,14 +1,14 @@
 import type { FastifyRequest } from 'fastify';
 import { guard } from '../accounts/authenticate';
 import type { Routes } from '../http/routes';
-import { TILL_SECURITY as security, tillAuthenticator } from './keys';
+import { requireTill, TILL_SECURITY as security } from './keys';
 import { otherStore } from './refusals';
 import { tillCardSchema, visitSchema, voidSchema } from './schemas';
 import { visitRecorder } from './visits';
 import { voidVisit } from './voids';
 
 export const tillRoutes: Routes = (app, context) => {
-  const storeOf = guard(app, tillAuthenticator(context));
+  const storeOf = guard(app, (request) => requireTill(context, request));
   const recordVisit = visitRecorder(context);
   // A chain's tills may all reach the server through one gateway.
   const config = { limit: { perMinute: 60_000, perProcess: true } };

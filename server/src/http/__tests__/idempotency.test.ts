@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { testServer } from '../../../testing/harness';
 import { prune } from '../../housekeeping';
+import { transaction } from '../../db/transaction';
 import { forgetResults, idempotent } from '../idempotency';
 import { notFound } from '../refusal';
 
@@ -67,7 +68,7 @@ test('results are unreadable at rest, erased by caller, and pruned after a day',
   for (const { sealed } of await stored())
     expect(Buffer.from(sealed, 'base64').includes('hamburg')).toBe(false);
 
-  await forgetResults(server.db, 'A');
+  await transaction(server.db, (trx) => forgetResults(trx, 'A'));
   server.clock.advance(DAY - 1);
   await prune(server);
   expect(await stored()).toHaveLength(1);

@@ -40,7 +40,7 @@ test('50 concurrent tries through two processes get only the tries allowed', asy
 test('a lock can be lifted, and outlasts pruning until it ends', async () => {
   const context = await testContext();
   for (const subject of 'AAABBB') await fail(context, 0, subject);
-  await clearFailures(context.db, RULE, 'B');
+  await transaction(context.db, (trx) => clearFailures(trx, RULE, 'B'));
   context.clock.set(4 * MINUTE);
   await prune(context);
   expect([await lockOn(context, 4), await lockOn(context, 4, 'B')]).toEqual([5 * MINUTE, undefined]);
