@@ -90,6 +90,16 @@ report('all within 20 km', towns, townWithin(20), 0.95);
 const unflagged = towns.filter((town) => bundled.search(address(town))[0]?.approximate === false);
 report('points not flagged approximate, within 20 km', unflagged, townWithin(20), 1);
 report('store addresses within 3 km', stores, (store) => bundled.firstIsNear(store.address, store, 3));
+const stationOffered = ({ name, ...point }: ImportedPlace): Place | undefined =>
+  bundled.search(`${name}駅`).find((place) => place.kind === 'station' && distanceKm(place, point) <= 1);
+const known = stations.filter(stationOffered);
+report('stations offered for name and 駅', stations, (station) => known.includes(station), 0.95);
+report(
+  'of those, in the right prefecture',
+  known,
+  (station) => stationOffered(station)?.prefecture === station.prefecture,
+  0.98,
+);
 
 console.log("With the chain's stores");
 const withStores = searching(gazetteer, await buildChainLayer(gazetteer, stores));

@@ -21,4 +21,18 @@ export const PLACE_DATA_CREDITS: readonly DataCredit[] = [
     },
     url: 'https://www.post.japanpost.jp/zipcode/download.html',
   },
+  {
+    text: {
+      ja: '駅と路線：駅データ.jp のデータを加工して作成',
+      en: 'Stations and railways: adapted from ekidata.jp',
+    },
+    url: 'https://ekidata.jp/',
+  },
+  {
+    text: {
+      ja: '駅名と町名の読みがな：IPADIC（© 奈良先端科学技術大学院大学）',
+      en: 'Readings of stations and districts: IPADIC, © Nara Institute of Science and Technology',
+    },
+    url: 'https://github.com/taku910/mecab/blob/master/mecab-ipadic/COPYING',
+  },
 ];

@@ -7,8 +7,8 @@ import { radius } from '@/constants/layout';
 import { storePin } from '@/utils/mapPins';
 import { MapCanvas } from './MapCanvas';
 
-/** The browser's map has no streets, so it stands back until towns come into view. */
-const RADIUS_KM = Platform.OS === 'web' ? 3 : 0.25;
+/** The browser's map has no streets, so it stands back until a station comes into view. */
+const RADIUS_KM = Platform.OS === 'web' ? 0.8 : 0.25;
 
 /** A still map of where one store is. */
 export function StoreLocator({ store }: { store: Store }): ReactElement {

@@ -10,12 +10,13 @@ import type { MapCamera } from '@/hooks/useMapCamera';
 import { type Frame, likelyView, type MapView } from '@/utils/mapFrame';
 import { clusterStores } from '@/utils/mapPins';
 import { MapCanvas } from './MapCanvas';
+import type { Covered } from './mapCanvasProps';
 
 interface Props {
   camera: MapCamera;
   origin: Point | undefined;
   user: Point | undefined;
-  covered: { top: number; bottom: number };
+  covered: Covered;
   onSelect: (store: Store | null) => void;
   onOpen: (store: Store) => void;
   onSearchArea: (view: Frame) => void;

@@ -1,14 +1,30 @@
 // Writes the bundled gazetteer from the installed data packages: npx tsx server/scripts/gazetteer/generate.ts
 import { writeFileSync } from 'node:fs';
-import type { Point } from '@restaurant-coupon/core/geo/distance';
+import { distanceKm, type Point } from '@restaurant-coupon/core/geo/distance';
 import type { AreaRow, LocalityRow } from '../../src/places/bundled';
+import type { StationRow } from '../../src/places/bundledStations';
+import { mostCentral } from '../../src/places/centre';
+import { DICTIONARY_NOTICE, readingRows } from './dictionary';
 import { estimatePoint } from './estimates';
 import { readPrefectures, type Municipality, type Prefecture } from './municipalities';
 import { estimatePopulations } from './populations';
-import { bearsName, districtNamed, findSeat, isFiledUnder, readingsOf, type Seat } from './seats';
+import { type RailStation, readRailways } from './railways';
+import { bearsName, findSeat, isFiledUnder, namesakeOf, readingsOf, type Seat } from './seats';
 import { readSettlements, type Settlement } from './settlements';
+import { type Landmark, placeStations } from './stationAreas';
 
-const OUTPUT = new URL('../../src/places/bundled.generated.json', import.meta.url);
+const STATION_NAMESAKE_KM = 2;
+
+/** A row to a line, so that an update can be reviewed. */
+function write(name: string, tables: Record<string, readonly unknown[]>): void {
+  const members = Object.entries(tables).map(
+    ([key, rows]) => `"${key}":[\n${rows.map((row) => JSON.stringify(row)).join(',\n')}\n]`,
+  );
+  writeFileSync(
+    new URL(`../../src/places/${name}.generated.json`, import.meta.url),
+    `{${members.join(',')}}\n`,
+  );
+}
 
 function coordinates({ lat, lng }: Point): [number, number] {
   return [Number(lat.toFixed(4)), Number(lng.toFixed(4))];
@@ -20,22 +36,38 @@ function parentOf({ city, county }: Municipality): [] | [string] | [string, stri
 }
 
 /** A settlement that is not a town itself is kept if just one municipality can hold it. */
-function toLocality(settlement: Settlement, municipalities: readonly Municipality[]): LocalityRow[] {
+function toLocality(
+  settlement: Settlement,
+  municipalities: readonly Municipality[],
+  stations: readonly RailStation[],
+): LocalityRow[] {
   if (municipalities.some((municipality) => bearsName(municipality, settlement))) return [];
   const filed = municipalities.filter((municipality) => isFiledUnder(municipality, settlement));
   const owners = [
     filed.filter(({ code }) => code === settlement.areaCode),
-    filed.filter((municipality) => municipality.city && districtNamed(municipality, settlement)),
-    filed.filter((municipality) => districtNamed(municipality, settlement)),
+    filed.filter((municipality) => municipality.city && namesakeOf(settlement, municipality.districts)),
+    filed.filter((municipality) => namesakeOf(settlement, municipality.districts)),
     filed.filter(({ city }) => !city),
   ];
   const owner = owners.find((candidates) => candidates.length === 1)?.[0];
   if (!owner) return [];
   const { romaji } = settlement;
-  return [[owner.code, districtNamed(owner, settlement) ?? romaji, romaji, ...coordinates(settlement)]];
+  const nearby = stations.filter((station) => distanceKm(station, settlement) < STATION_NAMESAKE_KM);
+  return [
+    [
+      owner.code,
+      namesakeOf(settlement, [...owner.districts, ...nearby]) ?? romaji,
+      romaji,
+      ...coordinates(settlement),
+    ],
+  ];
 }
 
-function placePrefecture(prefecture: Prefecture, all: readonly Settlement[]): [AreaRow[], LocalityRow[]] {
+function placePrefecture(
+  prefecture: Prefecture,
+  all: readonly Settlement[],
+  stations: readonly RailStation[],
+): [AreaRow[], LocalityRow[]] {
   const { municipalities } = prefecture;
   const settlements = all.filter(({ prefectureReading }) =>
     readingsOf(prefecture).includes(prefectureReading),
@@ -71,14 +103,46 @@ function placePrefecture(prefecture: Prefecture, all: readonly Settlement[]): [A
   return [
     [[prefecture.code, prefecture.name, prefecture.reading, ...coordinates(capital), population, 0], ...rows],
     settlements.flatMap((settlement) =>
-      settlement === capital ? [] : toLocality(settlement, municipalities),
+      settlement === capital ? [] : toLocality(settlement, municipalities, stations),
     ),
   ];
 }
 
 const settlements = readSettlements();
-const placed = readPrefectures().map((prefecture) => placePrefecture(prefecture, settlements));
-const lines = (rows: unknown[]): string => `[\n${rows.map((row) => JSON.stringify(row)).join(',\n')}\n]`;
-const areas = lines(placed.flatMap(([rows]) => rows));
-const localities = lines(placed.flatMap(([, rows]) => rows));
-writeFileSync(OUTPUT, `{"areas":${areas},"localities":${localities}}\n`);
+const prefectures = readPrefectures();
+const { stations } = readRailways();
+const placed = prefectures.map((prefecture) => placePrefecture(prefecture, settlements, stations));
+const areas = placed.flatMap(([rows]) => rows);
+const localities = placed.flatMap(([, rows]) => rows);
+
+const municipalities = prefectures.flatMap((prefecture) => prefecture.municipalities);
+const smallest = new Map(municipalities.map((municipality) => [municipality.code, municipality]));
+for (const { city } of municipalities) smallest.delete(city?.code ?? '');
+const landmarksOf = (rows: readonly (AreaRow | LocalityRow)[]): Landmark[] =>
+  rows.flatMap(([code, , , lat, lng]) => {
+    const municipality = smallest.get(code);
+    return municipality ? [{ municipality, lat, lng }] : [];
+  });
+const stationRows = Array.from(
+  placeStations(stations, landmarksOf(areas), landmarksOf(localities)),
+  ([station, { code }]): StationRow => [
+    code,
+    station.name,
+    Number(station.lines.toFixed(2)),
+    ...coordinates(station),
+  ],
+);
+
+// A ward that no settlement names has had only its city's centre.
+for (const row of areas) {
+  const [code, , , , , , approximate] = row;
+  if (!approximate || !smallest.get(code)?.city) continue;
+  const central = mostCentral(
+    stationRows.filter(([area]) => area === code).map(([, , , lat, lng]) => ({ lat, lng })),
+  );
+  if (central) [row[3], row[4]] = coordinates(central);
+}
+
+write('bundled', { areas, localities });
+write('stations', { stations: stationRows });
+write('readings', { notice: DICTIONARY_NOTICE.split('\n'), readings: readingRows(stations, municipalities) });

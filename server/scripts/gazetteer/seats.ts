@@ -1,5 +1,6 @@
 import { foldReading, foldSpelling } from '@restaurant-coupon/core/text/fold';
 import { stemOfReading } from '../../src/places/suffixes';
+import { dictionaryReadings } from './dictionary';
 import type { Municipality, Named } from './municipalities';
 import type { Settlement } from './settlements';
 
@@ -15,9 +16,17 @@ export function isFiledUnder(municipality: Municipality, settlement: Settlement)
 }
 
 /** The postal district of the municipality that has one of the settlement's Japanese names. */
-export function districtNamed(municipality: Municipality, settlement: Settlement): string | undefined {
+function districtNamed(municipality: Municipality, settlement: Settlement): string | undefined {
   if (settlement.spellings.size === 0) return undefined;
   return municipality.districts.find(({ name }) => settlement.spellings.has(foldSpelling(name)))?.name;
+}
+
+/** The place among these that has one of the settlement's Japanese names, or else is read like it. */
+export function namesakeOf(settlement: Settlement, places: readonly { name: string }[]): string | undefined {
+  const isReadAlike = (name: string): boolean =>
+    dictionaryReadings(name).some((reading) => foldReading(reading) === foldReading(settlement.romaji));
+  const names = places.map(({ name }) => name);
+  return names.find((name) => settlement.spellings.has(foldSpelling(name))) ?? names.find(isReadAlike);
 }
 
 export function bearsName(municipality: Named, settlement: Settlement): boolean {

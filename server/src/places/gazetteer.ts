@@ -1,6 +1,7 @@
 import { foldReading } from '@restaurant-coupon/core/text/fold';
 import { Areas } from './areas';
 import { BUNDLED_AREAS, BUNDLED_LOCALITIES } from './bundled';
+import { BUNDLED_STATIONS } from './bundledStations';
 import type { Entry } from './entry';
 import type { ImportedPlace } from './importedPlace';
 import { inTurns } from './inTurns';
@@ -46,7 +47,9 @@ export async function buildGazetteer(imported: readonly ImportedPlace[]): Promis
   for (const kind of ['prefecture', 'municipality', 'ward'] as const) {
     await inTurns(rowsOf(kind), (row) => areas.import(row));
   }
-  await eachRow('station', (row, area) => stations.add(row, area));
+  await eachRow('station', (row, area) => stations.addImported(row, area));
+  eachIn(BUNDLED_STATIONS, (station, area) => stations.addBundled(station, area));
+  stations.askForReadings();
   for (const { code, name, reading } of BUNDLED_AREAS) {
     const area = areas.withCode(code);
     const stem = stemOfReading(name, reading);

@@ -1,6 +1,7 @@
 import type { Place } from '@restaurant-coupon/core/contract/places';
 import type { Point } from '@restaurant-coupon/core/geo/distance';
 import { foldReading } from '@restaurant-coupon/core/text/fold';
+import { KANA_ONLY } from './nameKeys';
 
 /** A row of `import places`. Text that the file lacks is ''. */
 export interface ImportedPlace extends Point {
@@ -20,7 +21,6 @@ export interface ImportedPlace extends Point {
 
 /** The readings of 大字 and 字, which are no part of a name. */
 const DISTRICT_MARK = /^(?:おおあざ|あざ|オオアザ|アザ|oaza|aza)/i;
-const KANA_ONLY = /^[\p{sc=Hiragana}\p{sc=Katakana}ー]+$/u;
 
 /** The folded reading, or '' when the row gives none. */
 export function readingOf({ name, kana, romaji }: ImportedPlace): string {

@@ -1,5 +1,7 @@
 import { foldSpelling } from '@restaurant-coupon/core/text/fold';
 
+export const KANA_ONLY = /^[\p{sc=Hiragana}\p{sc=Katakana}ー]+$/u;
+
 const KANJI_DIGITS = '〇一二三四五六七八九';
 const NUMBER_IN_NAME = /(?<!\d)[1-9]\d?(?=[条線区]|丁目|番[町丁]|[のノ][通町])/g;
 const HAS_DIGIT = /[\d０-９]/;

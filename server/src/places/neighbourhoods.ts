@@ -1,6 +1,7 @@
 import { distanceKm, type Point } from '@restaurant-coupon/core/geo/distance';
 import { foldReading } from '@restaurant-coupon/core/text/fold';
 import type { Locality } from './bundled';
+import { bundledReadings } from './bundledReadings';
 import { centreOf } from './centre';
 import type { Entry } from './entry';
 import { append } from './groups';
@@ -55,8 +56,14 @@ export class Neighbourhoods {
     if (key === '' || this.find(key, area)) return;
     // A row from before the wards were redrawn knows only its city.
     const wardless = area.kind === 'ward' && area.parent ? this.find(key, area.parent) : undefined;
-    if (wardless) wardless.parent = area;
-    else this.add(key, name, area, area, 'borrowed').prominence *= postalCentrality(postalCode);
+    if (wardless) {
+      wardless.parent = area;
+      return;
+    }
+    const station = this.find(key, area, 'station');
+    const entry = this.add(key, name, area, station ?? area, station ? 'estimated' : 'borrowed');
+    entry.prominence *= postalCentrality(postalCode);
+    for (const reading of bundledReadings(key)) this.names.add(reading, entry);
   }
 
   addTower(name: string, area: Entry): void {
@@ -86,8 +93,8 @@ export class Neighbourhoods {
     }
   }
 
-  private find(key: string, area: Entry): Entry | undefined {
-    return this.names.get(key).find(({ kind, parent }) => parent === area && kind === 'neighbourhood');
+  private find(key: string, area: Entry, wanted: Entry['kind'] = 'neighbourhood'): Entry | undefined {
+    return this.names.get(key).find(({ kind, parent }) => parent === area && kind === wanted);
   }
 
   private add(

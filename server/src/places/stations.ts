@@ -1,4 +1,5 @@
 import { distanceKm, type Point } from '@restaurant-coupon/core/geo/distance';
+import type { BundledStation } from './bundledStations';
 import { contains, type Entry } from './entry';
 import { append } from './groups';
 import { readingOf, type ImportedPlace } from './importedPlace';
@@ -36,36 +37,24 @@ export class Stations {
 
   constructor(private readonly names: NameIndex) {}
 
-  add(row: ImportedPlace, area: Entry): void {
+  addImported(row: ImportedPlace, area: Entry): void {
     const name = row.name.replace(/(?<=.)駅$/, '');
-    const key = spellingKey(name);
     const fullReading = readingOf({ ...row, name });
     const reading = name === row.name ? fullReading : fullReading.replace(/eki$|station$/, '');
-    const lines = Math.max(1, row.weight);
-    if (reading === '') this.readings.want(key);
-
     // Each railway lists its own platforms.
-    const twin = this.around(row).find(
-      (other) => other.key === key && distanceKm(other.entry, row) < WALK_KM,
-    );
-    if (twin) {
-      twin.lines += lines;
-      twin.reading ||= reading;
-      return;
-    }
-    const { lat, lng } = row;
-    const entry: Entry = {
-      kind: 'station',
-      name: `${name}駅`,
-      parent: area,
-      lat,
-      lng,
-      precision: 'exact',
-      prominence: 0,
-    };
-    const station = { entry, key, reading, lines, area, nearestKm: Infinity };
-    this.all.push(station);
-    for (const offset of AROUND) append(this.cells, cellOf(entry) + offset, station);
+    const station = this.find(name, row) ?? this.add(name, row, area);
+    station.lines += Math.max(1, row.weight);
+    station.reading ||= reading;
+  }
+
+  /** Call after the imported stations, which stand where they know the same one. */
+  addBundled(row: BundledStation, area: Entry): void {
+    if (!this.find(row.name, row)) this.add(row.name, row, area).lines = row.lines;
+  }
+
+  /** Call once all are added, and before any readings are learnt. */
+  askForReadings(): void {
+    for (const { key, reading } of this.all) if (reading === '') this.readings.want(key);
   }
 
   /** A station lies in the municipality of the nearest neighbourhood. */
@@ -93,8 +82,29 @@ export class Stations {
     for (const { entry, key, reading, lines } of this.all) {
       entry.prominence = stationProminence(lines, this.linesNear(entry), entry.parent);
       this.names.add(key, entry);
-      this.names.add(reading || this.readings.guess(key, entry), entry);
+      for (const each of reading ? [reading] : this.readings.guess(key, entry)) this.names.add(each, entry);
     }
+  }
+
+  private find(name: string, point: Point): Station | undefined {
+    const key = spellingKey(name);
+    return this.around(point).find((other) => other.key === key && distanceKm(other.entry, point) < WALK_KM);
+  }
+
+  private add(name: string, { lat, lng }: Point, area: Entry): Station {
+    const entry: Entry = {
+      kind: 'station',
+      name: `${name}駅`,
+      parent: area,
+      lat,
+      lng,
+      precision: 'exact',
+      prominence: 0,
+    };
+    const station = { entry, key: spellingKey(name), reading: '', lines: 0, area, nearestKm: Infinity };
+    this.all.push(station);
+    for (const offset of AROUND) append(this.cells, cellOf(entry) + offset, station);
+    return station;
   }
 
   private around(point: Point): readonly Station[] {

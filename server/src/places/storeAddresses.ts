@@ -1,5 +1,5 @@
 import { distanceKm, type Point } from '@restaurant-coupon/core/geo/distance';
-import { centreOf } from './centre';
+import { mostCentral, nearestTo } from './centre';
 import type { ChainLayer } from './chainLayer';
 import type { Entry } from './entry';
 import type { Gazetteer } from './gazetteer';
@@ -14,15 +14,7 @@ export interface StoreAddress extends Point {
 /** A store further than this from the place that its address names has a wrong address or a wrong point. */
 const PLAUSIBLE_KM = 150;
 
-function nearestTo<T extends Point>(origin: Point, points: readonly T[]): T | undefined {
-  let nearest: T | undefined;
-  for (const point of points) {
-    if (!nearest || distanceKm(origin, point) < distanceKm(origin, nearest)) nearest = point;
-  }
-  return nearest;
-}
-
-/** Puts each place at its most central store, which unlike a mean is never out at sea or up a mountain. */
+/** Puts each place at its most central store. */
 export async function buildChainLayer(
   gazetteer: Gazetteer,
   stores: readonly StoreAddress[],
@@ -37,7 +29,7 @@ export async function buildChainLayer(
   return new Map(
     [...storesIn].map(([entry, points]) => [
       entry,
-      { stores: points.length, point: nearestTo(centreOf(points), points) ?? entry },
+      { stores: points.length, point: mostCentral(points) ?? entry },
     ]),
   );
 }

@@ -3,10 +3,8 @@ import type { Language } from '@restaurant-coupon/core/text/language';
 import L from 'leaflet';
 import { kmPerPoint, moved } from '@/utils/mapFrame';
 import type { Pin } from '@/utils/mapPins';
-import atlas from './atlas.generated.json';
+import type { NamedPoint } from './atlas';
 import { htmlIcon, RINGS_KM } from './ground';
-
-type LabelRow = [ja: string, en: string, lat: number, lng: number, fromZoom: number];
 
 interface Label {
   text: string;
@@ -15,6 +13,7 @@ interface Label {
 }
 
 interface Scene {
+  names: readonly NamedPoint[];
   pins: readonly Pin[];
   origin: Point | undefined;
   language: Language;
@@ -46,20 +45,25 @@ const STYLES = {
   ring: { size: 11, room: 1, spots: () => [[0, 0]] },
   city: { size: 13, room: 2, spots: aroundPlace },
   town: { size: 12, room: 7, spots: aroundPlace },
+  station: {
+    size: 11,
+    room: 4,
+    spots: (half) => [
+      [0, 14],
+      [0, -14],
+      [half + 9, 0],
+      [-half - 9, 0],
+      [0, 26],
+    ],
+  },
   locality: { size: 11, room: 9, spots: () => [[0, 0]] },
 } satisfies Record<string, { size: number; room: number; spots: Spots }>;
 
 const LEAST_RING_POINTS = 44;
 const STORE_NAMES_FROM_ZOOM = 9;
 
-const PLACES = (atlas.labels as LabelRow[]).map(([ja, en, lat, lng, fromZoom]) => {
-  const lesser = fromZoom >= 12 ? 'locality' : 'town';
-  const style: Label['style'] = fromZoom <= 6 ? 'city' : lesser;
-  return { ja, en, point: { lat: lat / 1000, lng: lng / 1000 }, fromZoom, style };
-});
-
 /** In order of who keeps a contested spot. */
-function candidates(map: L.Map, { pins, origin, language }: Scene): Label[] {
+function candidates(map: L.Map, { names, pins, origin, language }: Scene): Label[] {
   const zoom = map.getZoom();
   const stores = pins
     .filter((pin) => pin.kind === 'store')
@@ -74,12 +78,11 @@ function candidates(map: L.Map, { pins, origin, language }: Scene): Label[] {
       style: 'ring',
     }));
   });
-  const places = PLACES.filter(({ fromZoom }) => fromZoom <= zoom).map((place) => ({
-    ...place,
-    text: place[language],
-  }));
   const bounds = map.getBounds().pad(0.3);
-  return [...stores, ...rings, ...places].filter(({ point }) => bounds.contains(point));
+  const places = names
+    .filter((name) => name.fromZoom <= zoom && zoom < name.untilZoom && bounds.contains([name.lat, name.lng]))
+    .map((name): Label => ({ text: name[language], point: name, style: name.kind }));
+  return [...[...stores, ...rings].filter(({ point }) => bounds.contains(point)), ...places];
 }
 
 function boxAround(center: L.Point, halfWidth: number, halfHeight: number): L.Bounds {

@@ -1,6 +1,8 @@
 .store-map {
   --land: #f4f3ec;
   --sea: #c3dfec;
+  --rail: #c6c9cc;
+  --station: #46607a;
   --user: #1a73e8;
   isolation: isolate;
 }
@@ -23,28 +25,35 @@
   stroke-width: 1;
 }
 
-.store-map .rules .leaflet-tile {
-  background:
-    linear-gradient(#fff 2px, transparent 0) 0 0 / 64px 64px,
-    linear-gradient(90deg, #fff 2px, transparent 0) 0 0 / 64px 64px;
-}
-
 .store-map .rules {
-  opacity: 0.6 !important;
+  opacity: 0.5 !important;
   z-index: 300 !important;
   pointer-events: none;
 }
 
+.store-map .rules .leaflet-tile {
+  background:
+    linear-gradient(#fff 1px, transparent 0) 0 0 / 64px 64px,
+    linear-gradient(90deg, #fff 1px, transparent 0) 0 0 / 64px 64px;
+}
+
+.store-map .tracks {
+  stroke: var(--rail);
+  stroke-width: 2;
+}
+
+.store-map .far .tracks {
+  display: none;
+}
+
 .store-map .ring {
-  fill: var(--primary);
-  fill-opacity: 0.018;
+  fill: none;
   stroke: var(--primary);
   stroke-opacity: 0.25;
   stroke-width: 1;
 }
 
 .store-map .ring.limit {
-  fill-opacity: 0.04;
   stroke-dasharray: 6 6;
   stroke-opacity: 0.8;
   stroke-width: 1.5;
@@ -124,6 +133,20 @@
 }
 
 .store-map .town-label span {
+  font-weight: 700;
+}
+
+.store-map .station-label::before {
+  background: #fff;
+  border: 2px solid var(--station);
+  border-radius: 3px;
+  content: '';
+  inset: -4px;
+  position: absolute;
+}
+
+.store-map .station-label span {
+  color: var(--station);
   font-weight: 700;
 }
 

@@ -10,7 +10,7 @@ export interface Mention {
   end: number;
   /** The query says what kind of place it is, as 府中市 and "shibuya station" do, and the entry is of that kind. */
   explicit: boolean;
-  /** The query says that it is another kind: 大宮市, or 博多駅 when no stations are loaded. */
+  /** The query says that it is another kind: 大宮市, or 博多駅 as the ward. */
   misfit: boolean;
   /** 1 for the name as it is written, and less for a mere reading or a longer name. */
   likeness: number;
@@ -43,6 +43,8 @@ const UNKNOWN_PARTS = [/.{1,4}?郡/y, /(?<=市).{1,3}?区/y, /(?<=区).{2,24}(?:
 /** People drop these: 吉祥寺 for 吉祥寺本町, 歌舞伎 for 歌舞伎町. */
 const ENDINGS = ['町', '本町', '東町', '西町', '南町', '北町', '東', '西', '南', '北', '前'];
 const PHONETIC = /[\p{sc=Hiragana}\p{sc=Katakana}ー]/u;
+/** Folding would swallow these: んにいがた reads as にいがた. */
+const NEVER_FIRST = 'んンっッー';
 /** Rules out English words, which fold to readings by chance: "such" would be 須知. */
 const FINISHED_ROMAJI = /(?:[aiueonāīūēōâîûêô]|oh)$/;
 
@@ -106,7 +108,7 @@ export function findMentions({ names, areas }: Gazetteer, query: Query, unfinish
     if (filler[start]) starts.add(start + 1);
     for (const pattern of UNKNOWN_PARTS) starts.add(endOfMatch(pattern, text, start) ?? start);
 
-    let phonetic = true;
+    let phonetic = !NEVER_FIRST.includes(text.charAt(start));
     for (let end = start + 1; end <= Math.min(text.length, start + LONGEST_NAME); end++) {
       const last = text.charAt(end - 1);
       phonetic &&= isLatin(last) || PHONETIC.test(last);

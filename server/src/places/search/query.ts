@@ -37,7 +37,7 @@ export function isLatin(unit: string): boolean {
 }
 
 export function parseQuery(typed: string): Query {
-  const plain = typed.normalize('NFKC').toLowerCase();
+  const plain = typed.normalize('NFKC').toLowerCase().replaceAll('airport', 'kuko');
   const [code = '', office = '', local = ''] = POSTAL_CODE.exec(plain) ?? [];
   const words = plainName(code ? plain.replace(code, ' ') : plain).replace(BUILDING, '');
   const fillerAt = new Array<boolean>(words.length).fill(false);
