@@ -3,9 +3,7 @@ import { japanTimeOfDay } from '@restaurant-coupon/core/time/japanTime';
 import type { Command } from 'commander';
 import { withContext } from '../cli/withContext';
 import type { ServerContext } from '../context';
-import { deleteAccount } from './deletion';
 import { type Account, accountByEmail } from './members';
-import { issueResetCode } from './reset';
 
 async function namedAccount({ db }: ServerContext, typed: string): Promise<Account> {
   const { data: email } = signInSchema.shape.email.safeParse(typed);
@@ -23,6 +21,7 @@ export function addMemberCommands(program: Command): void {
     .action((email: string, _options, command: Command) =>
       withContext(command, async (context) => {
         const account = await namedAccount(context, email);
+        const { issueResetCode } = await import('./reset');
         const { code, expiresAt } = await issueResetCode(context, account);
         console.log(
           `A code for member ${account.id}. It works once, until ${japanTimeOfDay(expiresAt)} Japan time:`,
@@ -37,7 +36,7 @@ export function addMemberCommands(program: Command): void {
     .action((email: string, _options, command: Command) =>
       withContext(command, async (context) => {
         const account = await namedAccount(context, email);
-        await deleteAccount(context, account);
+        await (await import('./deletion')).deleteAccount(context, account);
         console.log(`Deleted member ${account.id}.`);
       }),
     );

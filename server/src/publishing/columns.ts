@@ -89,7 +89,10 @@ export function locate(columns: Columns, { headings, rows }: Table): Map<string,
 
   const missing = Object.entries(columns).filter(([name, column]) => column.required && !positions.has(name));
   if (missing.length > 0 && headings.length + rows.length > 0) {
-    const hint = positions.size === 0 ? ' (if those are garbled, save the file as xlsx)' : '';
+    const hint =
+      positions.size === 0
+        ? ' (if those are garbled, the file has a NUL character or a rare encoding: save it as xlsx)'
+        : '';
     const wanted = missing.map(([name, { spellings }]) =>
       spellings[0] ? `${name} (${spellings[0]})` : name,
     );

@@ -1,8 +1,8 @@
 import { Argument, type Command } from 'commander';
 import type { Kind } from '../catalog/documents';
-import type { PublishOptions } from '../catalog/publish';
 import type { Topic } from '../catalog/versions';
 import { withContext } from '../cli/withContext';
+import type { ImportOptions } from './job';
 import { summary, throttled } from './report';
 
 const EXPORTED: Kind[] = ['stores', 'coupons', 'news', 'wallpapers', 'stages', 'settings'];
@@ -16,7 +16,8 @@ export function addPublishingCommands(program: Command): void {
     .argument('<file>', 'a CSV, xlsx or JSON file')
     .option('--dry-run', 'say what would be added, changed and withdrawn, and save nothing')
     .option('--replace', 'also withdraw what the file lacks')
-    .action((kind: Topic, path: string, options: PublishOptions, command: Command) =>
+    .option('--allow-empty', 'let --replace withdraw everything when the file has no rows')
+    .action((kind: Topic, path: string, options: ImportOptions, command: Command) =>
       withContext(command, async (context) => {
         const progress = throttled(console.error);
         const { importFile } = await import('./importFile');

@@ -2,7 +2,6 @@ import type { Topic } from '../catalog/versions';
 import type { ImportJob, ImportResult, Publisher } from './job';
 import { coupons } from './kinds/coupons';
 import { news } from './kinds/news';
-import { places } from './kinds/places';
 import { settings } from './kinds/settings';
 import { stages } from './kinds/stages';
 import { stores } from './kinds/stores';
@@ -15,7 +14,8 @@ export const PUBLISHERS: Record<Topic, Publisher> = {
   news,
   wallpapers,
   stages,
-  places,
+  // The bundled gazetteer comes with it, and is slow to load.
+  places: { importFile: async (job) => (await import('./kinds/places')).importPlacesFile(job) },
   settings,
 };
 

@@ -91,8 +91,8 @@ export class StaffFile<C extends Columns> {
   /** The rows, if nothing at all is wrong. `published` says whether `--replace` has anything to withdraw. */
   accepted(published: boolean): Values<C>[] {
     const { path, options, progress } = this.#job;
-    if (this.rows.length === 0 && options.replace && published) {
-      throw new BadFile('has no rows, and --replace never withdraws everything');
+    if (this.rows.length === 0 && options.replace && published && !options.allowEmpty) {
+      throw new BadFile('has no rows: add --allow-empty if --replace should withdraw everything');
     }
     if (this.rows.length === 0) this.#job.notice(`${path} has no rows`);
     const count = this.#problems.length;

@@ -211,6 +211,9 @@ describe('stores', () => {
     expect([...catalog.stores.keys()]).toEqual(['S1', 'S2', 'S3']);
     await importText('stores', file, { replace: true });
     expect([...catalog.stores.keys()]).toEqual(['S1', 'S3']);
+    expect(await importText('stores', STORES, { allowEmpty: true })).toMatchObject(NO_CHANGES);
+    await importText('stores', STORES, { replace: true, allowEmpty: true });
+    expect(catalog.stores.size).toBe(0);
   });
 });
 

@@ -4,9 +4,9 @@ import { fileURLToPath } from 'node:url';
 import { afterTest, testContext, type TestOptions } from '../../../testing/harness';
 import { tempFolder } from '../../../testing/storage';
 import type { Kind } from '../../catalog/documents';
-import type { PublishOptions } from '../../catalog/publish';
 import type { Topic } from '../../catalog/versions';
 import { importFile, PUBLISHERS } from '../importFile';
+import type { ImportOptions } from '../job';
 
 export const SAMPLES = fileURLToPath(new URL('../../../../samples', import.meta.url));
 export const NO_CHANGES = { added: [], changed: [], withdrawn: [] };
@@ -18,7 +18,7 @@ export async function staff(fixtures: TestOptions = {}) {
   cpSync(SAMPLES, folder, { recursive: true });
   const notices: string[] = [];
 
-  function importPath(kind: Topic, name: string, options: PublishOptions = {}) {
+  function importPath(kind: Topic, name: string, options: ImportOptions = {}) {
     const job = {
       context,
       path: join(folder, name),
@@ -31,7 +31,7 @@ export async function staff(fixtures: TestOptions = {}) {
   function importText(
     kind: Topic,
     content: string | Uint8Array,
-    options: PublishOptions & { name?: string } = {},
+    options: ImportOptions & { name?: string } = {},
   ) {
     const { name = 'file.csv' } = options;
     writeFileSync(join(folder, name), content);

@@ -48,6 +48,13 @@ describe('text files', () => {
     await expect(read('id,店舗名\n1,"店\n2,店\n')).rejects.toThrow('row 2');
   });
 
+  test.each([
+    ['NUL', '\0'],
+    ['ESC', '\x1b'],
+  ])('a stray %s is named with its line', async (name, character) => {
+    await expect(read(CLEAN.replace('渋谷', `渋${character}谷`))).rejects.toThrow(`${name} in line 3`);
+  });
+
   test('JSON tells a field left out from an empty one', async () => {
     const json = '{"stores":[{"id":1,"店舗名":null,"tags":["a"]},{"id":"2"}]}';
     expect(await cellsOf(json, 'file.json')).toEqual([['1', '', '["a"]'], ['2']]);

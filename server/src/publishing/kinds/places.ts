@@ -5,7 +5,7 @@ import { BadCell, quoted } from '../cells/BadCell';
 import { wholeNumber } from '../cells/numbers';
 import { oneOf, readCode, readLine } from '../cells/text';
 import { optional, required, unlessBlank } from '../columns';
-import type { Publisher } from '../job';
+import type { ImportJob, ImportResult } from '../job';
 import { StaffFile } from '../staffFile';
 import { checkPoint, pointColumns } from './location';
 
@@ -35,11 +35,9 @@ const columns = {
   weight: optional(unlessBlank(wholeNumber(0, 1_000_000_000)), '重み 人口'),
 };
 
-export const places: Publisher = {
-  importFile: async (job) => {
-    const file = await StaffFile.open(job, columns);
-    for (const row of file.rows) checkPoint(row.values, file.refuser(row));
-    const rows = file.accepted(true);
-    return { rows: rows.length, ...(await importPlaces(job.context, rows, job.options)) };
-  },
-};
+export async function importPlacesFile(job: ImportJob): Promise<ImportResult> {
+  const file = await StaffFile.open(job, columns);
+  for (const row of file.rows) checkPoint(row.values, file.refuser(row));
+  const rows = file.accepted(true);
+  return { rows: rows.length, ...(await importPlaces(job.context, rows, job.options)) };
+}

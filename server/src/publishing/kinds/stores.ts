@@ -45,7 +45,10 @@ function hoursOf(values: Values<typeof columns>, before: OpeningSpan[]): Opening
     (day, weekday) =>
       values[day] ?? values.hours?.[weekday] ?? (day in values ? [] : (daysBefore[weekday] ?? [])),
   );
-  if (days.map(writeDayHours).join() === daysBefore.map(writeDayHours).join()) return before;
+  const unchanged = days.every(
+    (spans, weekday) => writeDayHours(spans) === writeDayHours(daysBefore[weekday] ?? []),
+  );
+  if (unchanged) return before;
   return days.flatMap((spans, weekday) => spans.map(({ open, close }) => ({ weekday, open, close })));
 }
 

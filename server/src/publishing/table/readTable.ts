@@ -101,6 +101,18 @@ async function readBytes(path: string): Promise<Buffer> {
   }
 }
 
+/** One NUL or ESC leaves the whole file undecoded, so that every Japanese cell would be blamed. */
+function refuseControlBytes(text: string): void {
+  for (const [name, character] of Object.entries({ NUL: '\0', ESC: '\x1b' })) {
+    const at = text.indexOf(character);
+    if (at < 0) continue;
+    const line = text.slice(0, at).split(/\r\n?|\n/).length;
+    throw new BadFile(
+      `has the control character ${name} in line ${line}: delete it, or save the file as xlsx`,
+    );
+  }
+}
+
 /** A CSV, xlsx or JSON file as rows of text under their headings. */
 export async function readTable(path: string, score: HeadingScore): Promise<Table> {
   const bytes = await readBytes(path);
@@ -116,6 +128,7 @@ export async function readTable(path: string, score: HeadingScore): Promise<Tabl
     /^\ufeff+/,
     '',
   );
+  refuseControlBytes(text);
   if (extname(path).toLowerCase() !== '.json' || text.trim() === '')
     return tableOf([readCsv(text, score)], score);
   const { headings, records } = readJson(text);
