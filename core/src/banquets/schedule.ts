@@ -19,9 +19,10 @@ function banquetSpans(hours: readonly OpeningSpan[], date: CalendarDate): Minute
 export function banquetTimes(hours: readonly OpeningSpan[], date: CalendarDate): number[] {
   const times: number[] = [];
   for (const { start, end } of banquetSpans(hours, date)) {
-    // A clock time stands for its first occurrence, so the list stops before it comes round again.
-    const last = Math.min(end, (times[0] ?? start) + MINUTES_PER_DAY);
-    for (let time = start; time < last; time += STEP_MINUTES - (time % STEP_MINUTES)) times.push(time);
+    for (let time = start; time < end; time += STEP_MINUTES - (time % STEP_MINUTES)) {
+      // A clock time stands for its first occurrence.
+      if (!times.includes(time - MINUTES_PER_DAY)) times.push(time);
+    }
   }
   return times;
 }

@@ -8,6 +8,7 @@ import { afterTest, testContext } from '../../testing/harness';
 import { startPostgres } from '../../testing/postgres';
 import { runCli, spawnServer } from '../../testing/program';
 import { POSTGRES_URL, tempFolder } from '../../testing/storage';
+import { createTillKey } from '../till/keys';
 
 const TILLS = 8;
 const PATIENTLY = { timeout: 30_000 };
@@ -57,11 +58,19 @@ describe.runIf(POSTGRES_URL)('without PostgreSQL', () => {
     const { url } = await spawnServer(afterTest, variables);
     const health = async () => (await succeed(url, 'GET /health')).status;
     const signUp = (name: string) => call(url, 'POST /auth/signup', { body: signUpForm(name) });
-    const { token } = (await signUp('before')).body;
+    const { token, member } = (await signUp('before')).body;
+    const visit = {
+      token: await createTillKey(staff, 'S1'),
+      body: { memberId: member.id, storeId: 'S1', billYen: 0, visitedAt: new Date().toISOString() },
+    };
 
     await interrupt();
-    const refused = await Promise.all([signUp('during'), call(url, 'GET /stamps', { token })]);
-    expect(refused).toMatchObject(Array(2).fill({ status: 503, body: { code: 'unavailable' } }));
+    const refused = await Promise.all([
+      signUp('during'),
+      call(url, 'GET /stamps', { token }),
+      call(url, 'POST /till/visits', visit),
+    ]);
+    expect(refused).toMatchObject(Array(3).fill({ status: 503, body: { code: 'unavailable' } }));
     expect(await succeed(url, 'GET /stores')).toEqual([aStore()]);
     await expect.poll(health, PATIENTLY).toBe('degraded');
     expect((await runCli(['export', 'stores'], variables)).stderr).toMatch(
@@ -71,6 +80,9 @@ describe.runIf(POSTGRES_URL)('without PostgreSQL', () => {
     await resume();
     await expect.poll(health, PATIENTLY).toBe('ok');
     await expect.poll(async () => (await signUp('during')).body.member?.nickname, PATIENTLY).toBe('during');
+    await expect
+      .poll(async () => (await call(url, 'POST /till/visits', visit)).body.total, PATIENTLY)
+      .toBe(1);
     await staff.publish({ stores: [aStore({ id: 'S2' })] });
     await expect.poll(() => succeed(url, 'GET /stores'), PATIENTLY).toHaveLength(2);
   }

@@ -1,9 +1,11 @@
-import { DAY } from '@restaurant-coupon/core/time/japanTime';
+import { DAY, HOUR, MINUTE } from '@restaurant-coupon/core/time/japanTime';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { fifty, PASSWORD, tally, testChain } from '../../../testing/chain';
+import { BANQUET } from '../../../testing/chainInUse';
 import { runCli } from '../../../testing/program';
 import { prune } from '../../housekeeping';
+import { issueResetCode } from '../reset';
 
 const FORM = { email: 'hana@example.com', password: PASSWORD, nickname: 'はなこ', birthday: '1990-03-15' };
 
@@ -56,6 +58,42 @@ test('a staff code resets the password once and ends other sessions', async () =
   expect(replies.map(({ status }) => status)).toEqual([200, 401, 400, 200]);
 });
 
+test('a reset code works for an hour', async () => {
+  const chain = await testChain();
+  const member = await chain.join(FORM);
+  for (const [wait, status] of [
+    [HOUR, 400],
+    [HOUR - 1, 200],
+  ]) {
+    const { code } = await issueResetCode(chain, member);
+    chain.clock.advance(wait);
+    expect((await chain.call('POST /auth/reset', {}, { ...FORM, code })).status).toBe(status);
+  }
+});
+
+test('guesses at many accounts lock their network address, and no other', async () => {
+  const { app, join, clock } = await testChain({ variables: { RATE_LIMIT_FACTOR: '0.05' } });
+  await join(FORM);
+  const signIn = async (body, remoteAddress = '192.0.2.1') =>
+    (await app.inject({ method: 'POST', url: '/auth/signin', body, remoteAddress })).json();
+  for (let guess = 0; guess < 5; guess++) {
+    expect((await signIn({ ...FORM, email: `${guess}@example.com` })).code).toBe('wrong_credentials');
+  }
+  expect(await signIn(FORM)).toMatchObject({ code: 'locked', retryAt: '2027-03-01T12:15:00+09:00' });
+  expect(await signIn(FORM, '192.0.2.2')).toHaveProperty('token');
+  clock.advance(15 * MINUTE);
+  expect(await signIn(FORM)).toHaveProperty('token');
+});
+
+test('staff delete a member by e-mail, once', async () => {
+  const { call, join, variables } = await testChain();
+  const [member, other] = [await join(FORM), await join()];
+  const remove = () => runCli(['members', 'delete', ' Hana@example.com'], variables);
+  expect(await remove()).toMatchObject({ status: 0, stdout: `Deleted member ${member.id}.\n` });
+  expect([(await call('GET /me', member)).status, (await call('GET /me', other)).status]).toEqual([401, 200]);
+  expect(await remove()).toMatchObject({ status: 1, stderr: expect.stringContaining('No member has') });
+});
+
 test('a session slides with use, and an idle one ends', async () => {
   const chain = await testChain();
   const member = await chain.join();
@@ -75,12 +113,15 @@ test('deletion leaves no personal detail in any table, and frees the e-mail', as
   const { body: session } = await call('POST /auth/signup', { key: 'k' }, FORM);
   await visit(session.member, 9000);
   await benefits(session);
+  expect(
+    (await call('POST /banquet', { ...session, key: 'b' }, { ...BANQUET, date: '2027-03-08' })).status,
+  ).toBe(200);
   expect((await call('PUT /push-token', session, { token: 'push-me' })).status).toBe(204);
   await call('DELETE /me', session);
   expect((await call('GET /me', session)).status).toBe(401);
   for (const { name } of await db.introspection.getTables()) {
     const { rows } = await sql`select * from ${sql.table(name)}`.execute(db);
-    expect(JSON.stringify(rows)).not.toMatch(/hana@|はなこ|1990-03-15|push-me|argon2/);
+    expect(JSON.stringify(rows)).not.toMatch(/hana@|はなこ|1990-03-15|push-me|argon2|幹事|0000-1234|個室/);
   }
   expect((await call('POST /auth/signup', { key: 'k' }, FORM)).body.member.id).not.toBe(session.member.id);
 });

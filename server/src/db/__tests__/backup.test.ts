@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { testChain } from '../../../testing/chain';
 import { chainInUse, everyView, listeningServer } from '../../../testing/chainInUse';
 import { succeed } from '../../../testing/client';
 import { aStore } from '../../../testing/fixtures';
@@ -39,6 +40,30 @@ test.each(MOVES)('a backup of a serving %s is restored to %s, and takes new visi
   expect(await succeed(url, 'POST /till/visits', next)).toEqual(
     await succeed(chain.url, 'POST /till/visits', next),
   );
+});
+
+test('a backup taken under till load holds whole visits, and every one acknowledged before it', async () => {
+  const chain = await testChain();
+  const member = await chain.join();
+  const file = join(tempFolder(afterTest), 'backup.sqlite');
+  const before = (await chain.visit(member, 1000)).body.total;
+  let done = false;
+  const backup = runCli(['backup', file], chain.variables).finally(() => (done = true));
+  while (!done) expect((await chain.visit(member, 1000)).status).toBe(200);
+  expect(await backup).toMatchObject({ status: 0, stderr: '' });
+
+  const { db } = await testContext();
+  await restore(db, file);
+  const sum = async (table, column) =>
+    (
+      await db
+        .selectFrom(table)
+        .select(({ fn }) => fn.sum(column).as('sum'))
+        .executeTakeFirstOrThrow()
+    ).sum;
+  const total = await sum('stampCards', 'total');
+  expect(total).toBeGreaterThan(before);
+  expect([await sum('stampLedger', 'count'), await sum('visits', 'stamps')]).toEqual([total, total]);
 });
 
 test.each(MOVES)('a table of many pages is copied whole from %s to %s', async (from, to) => {
