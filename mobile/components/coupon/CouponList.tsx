@@ -1,5 +1,6 @@
+import type { Offer } from '@restaurant-coupon/core/coupons/offers';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CouponGridSkeleton } from '@/components/skeletons/CouponGridSkeleton';
@@ -16,6 +17,8 @@ import { type CouponFilter, CouponListHeader } from './CouponListHeader';
 
 /** Below this many points of width, at the diner's text size, two columns no longer fit a price. */
 const TWO_COLUMN_WIDTH = 270;
+/** As on a phone. A browser would draw twice as far ahead before it takes a tap. */
+const DRAW_AHEAD = 250;
 
 export function CouponList(): ReactElement {
   const { t } = useTranslation();
@@ -34,6 +37,12 @@ export function CouponList(): ReactElement {
     if (filter === 'all') return [...(benefits.data ?? []), ...regular];
     return regular.filter(({ coupon }) => bookmarkedIds.has(coupon.id));
   }, [filter, coupons.data, benefits.data, bookmarkedIds]);
+
+  const header = useMemo(() => <CouponListHeader filter={filter} onFilter={setFilter} />, [filter]);
+  const renderCard = useCallback(
+    ({ item }: { item: Offer }) => <CouponCard offer={item} today={today} />,
+    [today],
+  );
 
   const empty =
     filter === 'all' ? (
@@ -56,14 +65,14 @@ export function CouponList(): ReactElement {
     <FlashList
       {...pull}
       data={offers}
-      extraData={today}
       numColumns={width / fontScale < TWO_COLUMN_WIDTH ? 1 : 2}
+      drawDistance={DRAW_AHEAD}
       keyExtractor={({ key }) => key}
-      renderItem={({ item }) => <CouponCard offer={item} today={today} />}
+      renderItem={renderCard}
       // A prize that arrives at the head of the list should come into view.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={<CouponListHeader filter={filter} onFilter={setFilter} />}
+      ListHeaderComponent={header}
       ListEmptyComponent={
         coupons.data ? empty : <Pending source={coupons} skeleton={<CouponGridSkeleton />} />
       }
