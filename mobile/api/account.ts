@@ -11,7 +11,7 @@ import {
 import { request, send } from './client';
 import type { Resource } from './resource';
 
-export const memberResource: Resource<Member> = { name: 'me', schema: memberSchema, personal: true };
+export const memberResource: Resource<Member> = { name: 'me', schema: () => memberSchema, personal: true };
 
 /** A request that the server answers with a new session. */
 type Entry<Input> = (input: Input, idempotencyKey: string) => Promise<Session>;

@@ -4,7 +4,7 @@ import { listOf, type Resource } from './resource';
 
 export const benefitsResource: Resource<Benefit[]> = {
   name: 'benefits',
-  schema: listOf(benefitSchema),
+  schema: () => listOf(benefitSchema),
   personal: true,
 };
 

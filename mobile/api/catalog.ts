@@ -10,14 +10,14 @@ import { type ChainConfig, configSchema } from '@restaurant-coupon/core/contract
 import { packStores, unpackStores } from '@/utils/packedStores';
 import { listOf, type Resource } from './resource';
 
-export const couponsResource: Resource<Coupon[]> = { name: 'coupons', schema: listOf(couponSchema) };
+export const couponsResource: Resource<Coupon[]> = { name: 'coupons', schema: () => listOf(couponSchema) };
 
 export const storesResource: Resource<Store[]> = {
   name: 'stores',
-  schema: listOf(storeSchema),
+  schema: () => listOf(storeSchema),
   packing: { pack: packStores, unpack: unpackStores },
 };
 
-export const newsResource: Resource<NewsItem[]> = { name: 'news', schema: listOf(newsItemSchema) };
+export const newsResource: Resource<NewsItem[]> = { name: 'news', schema: () => listOf(newsItemSchema) };
 
-export const configResource: Resource<ChainConfig> = { name: 'config', schema: configSchema };
+export const configResource: Resource<ChainConfig> = { name: 'config', schema: () => configSchema };

@@ -9,7 +9,7 @@ import type { Resource } from './resource';
 
 export const lotteryResource: Resource<LotteryStatus> = {
   name: 'lottery',
-  schema: lotteryStatusSchema,
+  schema: () => lotteryStatusSchema,
   personal: true,
 };
 

@@ -5,7 +5,8 @@ import { parseReply, send } from './client';
 export interface Resource<T> {
   /** Its path on the server, without the slash. It names the stored copy too. */
   name: string;
-  schema: ZodType<T>;
+  /** Called when a reply comes, so that drawing the phone's copy builds no schema. */
+  schema: () => ZodType<T>;
   /** It belongs to the member or the device, so it is dropped when either changes. */
   personal?: boolean;
   /** A smaller form for the phone's storage. */
@@ -30,5 +31,5 @@ export function listOf<T>(row: ZodType<T>): ZodType<T[]> {
 export async function fetchResource<T>(resource: Resource<T>, known?: Fetched<T>): Promise<Fetched<T>> {
   const reply = await send({ url: `/${resource.name}`, personal: resource.personal, etag: known?.etag });
   if (reply.status === 304 && known) return known;
-  return { value: parseReply(reply.data, resource.schema), etag: reply.headers.etag as string | undefined };
+  return { value: parseReply(reply.data, resource.schema()), etag: reply.headers.etag as string | undefined };
 }

@@ -12,7 +12,7 @@ import type { Resource } from './resource';
 
 export const stampsResource: Resource<StampCard> = {
   name: 'stamps',
-  schema: stampCardSchema,
+  schema: () => stampCardSchema,
   personal: true,
 };
 

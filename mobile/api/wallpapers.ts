@@ -3,5 +3,5 @@ import { listOf, type Resource } from './resource';
 
 export const wallpapersResource: Resource<Wallpaper[]> = {
   name: 'wallpapers',
-  schema: listOf(wallpaperSchema),
+  schema: () => listOf(wallpaperSchema),
 };

@@ -8,6 +8,7 @@ import { phoneLanguage } from '@/services/phoneLanguage';
 import { refreshResources, restoreResource } from '@/services/queryCache';
 import { randomId } from '@/services/randomId';
 import { useDeviceStore } from '@/stores/deviceStore';
+import '@/stores/everyStore';
 import { restoreStores } from '@/stores/persistedStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { noteServerTime } from '@/stores/syncStore';

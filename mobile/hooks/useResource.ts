@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import { couponsResource } from '@/api/catalog';
 import { UnreachableError } from '@/api/errors';
 import { type Fetched, fetchResource, type Resource } from '@/api/resource';
+import { afterFrame } from '@/services/frames';
 import {
   cachedResource,
   keepResource,
@@ -33,6 +34,8 @@ interface Options {
 async function sync<T>(resource: Resource<T>, signal: AbortSignal): Promise<Fetched<T>> {
   await restoreResource(resource);
   const known = cachedResource(resource);
+  // The copy is drawn before any work goes into the network.
+  if (known) await afterFrame();
   const fetched = await fetchResource(resource, known);
   // The reply to a cancelled fetch may belong to a member who has since signed out.
   if (signal.aborted) return fetched;

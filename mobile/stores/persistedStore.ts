@@ -9,9 +9,8 @@ import { phoneStorage } from '@/services/phoneStorage';
 export type Owner = 'device' | 'diner' | 'member';
 
 const kept: { owner: Owner; restore: () => Promise<void> | void; clear: () => void }[] = [];
-let restored = false;
 
-/** A store kept on the phone under its own key, apart from the query cache. */
+/** A store kept on the phone under its own key, apart from the query cache. List it in `everyStore.ts`. */
 export function persistedStore<State extends object>(
   name: string,
   owner: Owner,
@@ -23,7 +22,7 @@ export function persistedStore<State extends object>(
       version: 1,
       storage: createJSONStorage(() => phoneStorage),
       merge: (saved) => ({ ...initial, ...(saved as Partial<State> | undefined) }),
-      skipHydration: !restored,
+      skipHydration: true,
     }),
   );
   kept.push({ owner, restore: store.persist.rehydrate, clear: () => void store.setState(initial, true) });
@@ -31,12 +30,10 @@ export function persistedStore<State extends object>(
 }
 
 export async function restoreStores(): Promise<void> {
-  restored = true;
   await Promise.all(kept.map(async ({ restore }) => restore()));
 }
 
 export async function clearStores(owner: Owner): Promise<void> {
   for (const store of kept) if (store.owner === owner) store.clear();
-  // A store whose screen has not loaded yet is not in the list.
   await phoneStorage.removeByPrefix(`state.${owner}.`);
 }

@@ -9,6 +9,7 @@ import { MAX_PAGE_WIDTH } from '@/constants/layout';
 import { API_URL } from '@/constants/server';
 import { useLaunch } from '@/hooks/useLaunch';
 import { queryClient } from '@/services/queryCache';
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { BackgroundWork } from './BackgroundWork';
 
 export function AppRoot({ children }: { children: ReactNode }): ReactElement | null {
@@ -20,9 +21,11 @@ export function AppRoot({ children }: { children: ReactNode }): ReactElement | n
       <StatusBar style="dark" />
       <View style={styles.column}>
         {children}
-        <ToastHost />
+        <AfterFirstFrame>
+          <ToastHost />
+          <BackgroundWork />
+        </AfterFirstFrame>
       </View>
-      <BackgroundWork />
     </QueryClientProvider>
   );
 }

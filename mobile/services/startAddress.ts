@@ -1,0 +1,2 @@
+// On a phone, `+native-intent` chooses the first address.
+export {};
