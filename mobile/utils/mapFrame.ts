@@ -1,5 +1,10 @@
-import { distanceKm, type Point, RADIANS_PER_DEGREE } from '@restaurant-coupon/core/geo/distance';
-import { KM_PER_DEGREE } from '@restaurant-coupon/core/stores/nearby';
+import {
+  distanceKm,
+  KM_PER_DEGREE,
+  kmPerDegreeEast,
+  moved,
+  type Point,
+} from '@restaurant-coupon/core/geo/distance';
 
 /** A circle that just fits in the part of the map that nothing covers. */
 export interface Frame {
@@ -17,14 +22,6 @@ const STREET_RADIUS_KM = 0.5;
 /** Leaves room for a pin, which stands above its point. */
 const MARGIN = 1.3;
 const WORLD_POINTS = 256;
-
-function kmPerDegreeEast({ lat }: Point): number {
-  return KM_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
-}
-
-export function moved(from: Point, northKm: number, eastKm: number): Point {
-  return { lat: from.lat + northKm / KM_PER_DEGREE, lng: from.lng + eastKm / kmPerDegreeEast(from) };
-}
 
 /** The south-west and north-east corners of the square around a frame. */
 export function cornersOf({ center, radiusKm }: Frame): [Point, Point] {

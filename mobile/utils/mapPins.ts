@@ -1,7 +1,7 @@
 import type { Store } from '@restaurant-coupon/core/contract/catalog';
-import type { Point } from '@restaurant-coupon/core/geo/distance';
+import { moved, type Point } from '@restaurant-coupon/core/geo/distance';
 import Supercluster from 'supercluster';
-import { cornersOf, type Frame, frameOver, kmPerPoint, type MapView, moved } from './mapFrame';
+import { cornersOf, type Frame, frameOver, kmPerPoint, type MapView } from './mapFrame';
 
 export interface StorePin {
   kind: 'store';

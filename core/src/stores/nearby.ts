@@ -1,9 +1,10 @@
 import type { Store } from '../contract/catalog';
-import { distanceKm, EARTH_RADIUS_KM, type Point, RADIANS_PER_DEGREE } from '../geo/distance';
+import { distanceKm, moved, type Point } from '../geo/distance';
 import type { StoreTest } from './filters';
 
 export const NEARBY_KM = 20;
-export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
+/** Half the side of a square that holds that circle, with room for the meridians to converge. */
+const SQUARE_KM = NEARBY_KM + 0.5;
 
 export interface Listing {
   store: Store;
@@ -35,13 +36,13 @@ export function byDistance(stores: readonly Store[], origin: Point | null): List
 
 /** The stores within 20 km that pass a test, nearest first with ties by id. */
 export function nearby(stores: readonly Store[], origin: Point, passes: StoreTest): Listing[] {
-  // Latitude alone rules out most of a chain, at a fraction of the cost of the haversine.
-  const reach = (NEARBY_KM + 1) / KM_PER_DEGREE;
-  const south = origin.lat - reach;
-  const north = origin.lat + reach;
+  // A square rules out most of a chain, at a fraction of the cost of the haversine.
+  const { lat: south, lng: west } = moved(origin, -SQUARE_KM, -SQUARE_KM);
+  const { lat: north, lng: east } = moved(origin, SQUARE_KM, SQUARE_KM);
   const found: Measured[] = [];
   for (const store of stores) {
-    if (store.lat < south || store.lat > north) continue;
+    const { lat, lng } = store;
+    if (lat < south || lat > north || lng < west || lng > east) continue;
     const km = distanceKm(origin, store);
     if (km <= NEARBY_KM && passes(store)) found.push({ store, km });
   }

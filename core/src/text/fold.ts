@@ -10,20 +10,35 @@ function plainLetter(letter: string): string {
   return KATAKANA.test(letter) ? String.fromCharCode(letter.charCodeAt(0) - KATAKANA_OFFSET) : letter;
 }
 
+/** Everyday kana and kanji, which normalising leaves alone. */
+const NORMAL = /^[ぁ-ゖァ-ヶー一-龥]*$/;
+const LARGEST_UNIT = 0xffff;
+
 /** Works each UTF-16 letter out once: without a JIT, a look-up is far quicker than a regex. */
 function letterwise(foldLetter: (letter: string) => string): (text: string) => string {
-  const known = new Map<string, string>();
-  return (text) => {
+  const known = new Map<number, string | null>();
+  return (typed) => {
+    const text = NORMAL.test(typed) ? typed : typed.normalize('NFKC').toLowerCase();
+    // Most names come through unchanged, and then no string is made.
     let result = '';
-    for (const letter of text.normalize('NFKC').toLowerCase()) {
-      let folded = known.get(letter);
-      if (folded === undefined) {
-        folded = foldLetter(plainLetter(letter));
-        if (letter.length === 1) known.set(letter, folded);
+    let copied = 0;
+    for (let at = 0; at < text.length;) {
+      const code = text.codePointAt(at) as number;
+      const next = at + (code > LARGEST_UNIT ? 2 : 1);
+      let changed = known.get(code);
+      if (changed === undefined) {
+        const letter = text.slice(at, next);
+        const folded = foldLetter(plainLetter(letter));
+        changed = folded === letter ? null : folded;
+        if (code <= LARGEST_UNIT) known.set(code, changed);
       }
-      result += folded;
+      if (changed !== null) {
+        result += copied === at ? changed : text.slice(copied, at) + changed;
+        copied = next;
+      }
+      at = next;
     }
-    return result;
+    return result + text.slice(copied);
   };
 }
 

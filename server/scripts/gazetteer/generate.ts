@@ -8,6 +8,7 @@ import { DICTIONARY_NOTICE, readingRows } from './dictionary';
 import { estimatePoint } from './estimates';
 import { readPrefectures, type Municipality, type Prefecture } from './municipalities';
 import { estimatePopulations } from './populations';
+import { postalRows, readTowers } from './postalTables';
 import { type RailStation, readRailways } from './railways';
 import { bearsName, findSeat, isFiledUnder, namesakeOf, readingsOf, type Seat } from './seats';
 import { readSettlements, type Settlement } from './settlements';
@@ -143,6 +144,7 @@ for (const row of areas) {
   if (central) [row[3], row[4]] = coordinates(central);
 }
 
+write('postal', { districts: postalRows(), towers: readTowers() });
 write('bundled', { areas, localities });
 write('stations', { stations: stationRows });
 write('readings', { notice: DICTIONARY_NOTICE.split('\n'), readings: readingRows(stations, municipalities) });

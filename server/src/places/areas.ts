@@ -17,7 +17,8 @@ export class Areas {
   /** Without 県, 市, 区 and the like. */
   readonly shortNames = new NameIndex();
   private readonly byCode = new Map<string, Entry>();
-  private readonly found = new Map<string, Entry | undefined>();
+  /** Rows come town by town, so the last answer is nearly always the next. */
+  private last: { row: ImportedPlace; area: Entry | undefined } | undefined;
 
   constructor(
     private readonly names: NameIndex,
@@ -56,17 +57,18 @@ export class Areas {
     const entry = known ?? { kind, name, parent, lat, lng, precision: 'exact', prominence: 0 };
     if (!known) this.index(entry, row.kana || row.romaji);
     Object.assign(entry, { lat, lng, precision: 'exact', prominence: weight || entry.prominence });
-    this.found.clear();
+    this.last = undefined;
   }
 
   /** The smallest area that a row's columns name. Names go first, since a station's code may be its own. */
-  containing({ prefecture, municipality, code }: ImportedPlace): Entry | undefined {
-    const key = `${prefecture} ${municipality} ${code}`;
-    if (this.found.has(key)) return this.found.get(key);
-    const outer = this.prefecture(prefecture);
-    const area = outer && this.within(outer, municipality, code);
-    this.found.set(key, area);
-    return area;
+  containing(row: ImportedPlace): Entry | undefined {
+    const { prefecture, municipality, code } = row;
+    const before = this.last?.row;
+    if (before?.municipality !== municipality || before.prefecture !== prefecture || before.code !== code) {
+      const outer = this.prefecture(prefecture);
+      this.last = { row, area: outer && this.within(outer, municipality, code) };
+    }
+    return this.last?.area;
   }
 
   private within(prefecture: Entry, municipality: string, code: string): Entry {

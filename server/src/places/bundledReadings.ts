@@ -10,3 +10,7 @@ const rows = new Map((generated.readings as ReadingRow[]).map((row) => [row[0], 
 export function bundledReadings(spellingKey: string): readonly string[] {
   return rows.get(spellingKey)?.slice(1).map(foldReading) ?? NONE;
 }
+
+export function hasBundledReading(spellingKey: string): boolean {
+  return rows.has(spellingKey);
+}

@@ -8,9 +8,11 @@ import { inTurns } from './inTurns';
 import { NameIndex } from './nameIndex';
 import { spellingKey } from './nameKeys';
 import { Neighbourhoods } from './neighbourhoods';
-import { districtCodes, districtsOf, towers } from './postalData';
+import { districtsIn, POSTAL_ROWS, TOWERS } from './postalData';
 import { Stations } from './stations';
 import { stemOfReading } from './suffixes';
+
+const POSTAL_ROWS_PER_TURN = 50;
 
 /** The bundled and the imported layer, ready to search. It does not change once built. */
 export interface Gazetteer {
@@ -59,10 +61,12 @@ export async function buildGazetteer(imported: readonly ImportedPlace[]): Promis
   stations.index();
 
   eachIn(BUNDLED_LOCALITIES, (locality, area) => neighbourhoods.addLocality(locality, area));
-  await inTurns(districtCodes(), (code) =>
-    eachIn(districtsOf(code), (district, area) => neighbourhoods.addPostal(district, area)),
+  await inTurns(
+    POSTAL_ROWS,
+    (row) => eachIn(districtsIn(row), (district, area) => neighbourhoods.addPostal(district, area)),
+    POSTAL_ROWS_PER_TURN,
   );
-  eachIn(towers(), ({ name }, area) => neighbourhoods.addTower(name, area));
+  eachIn(TOWERS, ({ name }, area) => neighbourhoods.addTower(name, area));
   neighbourhoods.addFormerTowns();
   return { names, areas };
 }

@@ -8,7 +8,7 @@ export class NameIndex {
   /** Most names have one bearer, and an array for each would double the memory. */
   private readonly bearers = new Map<string, Entry | Entry[]>();
   /** Keys by their first letters, to find those that start alike without sorting them all. */
-  private readonly byStart = new Map<string, string[]>();
+  private readonly byStart = new Map<number, string[]>();
 
   add(key: string, entry: Entry): void {
     if (key === '') return;
@@ -35,6 +35,10 @@ export class NameIndex {
   }
 }
 
-function startOf(key: string): string {
-  return key.slice(0, key < '\x80' ? 4 : 2);
+/** The first two Japanese or four Latin letters as one small number, which is far cheaper than a string. */
+function startOf(key: string): number {
+  const letters = Math.min(key.length, key.charCodeAt(0) < 0x80 ? 4 : 2);
+  let start = 0;
+  for (let at = 0; at < letters; at++) start = (start * 131 + key.charCodeAt(at)) & 0x3fffffff;
+  return start;
 }

@@ -20,7 +20,7 @@ function kanjiNumber(digits: string): string {
 /** 北5条 and 北五条 are one name, and 大字 is no part of one. */
 export function plainName(text: string): string {
   const numbered = HAS_DIGIT.test(text) ? text.normalize('NFKC').replace(NUMBER_IN_NAME, kanjiNumber) : text;
-  return numbered.replace(DISTRICT_MARK, '');
+  return numbered.includes('字') ? numbered.replace(DISTRICT_MARK, '') : numbered;
 }
 
 export function spellingKey(name: string): string {

@@ -1,6 +1,6 @@
 import { distanceKm, type Point } from '@restaurant-coupon/core/geo/distance';
 import { foldReading } from '@restaurant-coupon/core/text/fold';
-import { bundledReadings } from './bundledReadings';
+import { bundledReadings, hasBundledReading } from './bundledReadings';
 import { append } from './groups';
 import { KANA_ONLY, spellingKey } from './nameKeys';
 
@@ -35,8 +35,8 @@ export class StationReadings {
 
   /** Only the readings that can help with a wanted name are kept. */
   want(key: string): void {
-    for (const part of [key, ...splitsOf(key).flat()])
-      if (!this.sources.has(part)) this.sources.set(part, []);
+    const parts = hasBundledReading(key) ? [key] : [key, ...splitsOf(key).flat()];
+    for (const part of parts) if (!this.sources.has(part)) this.sources.set(part, []);
   }
 
   learn(key: string, reading: string, at: Point): void {

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { KM_PER_DEGREE } from '../../geo/distance';
 import { foldReading, foldSpelling, readingsWithin } from '../../text/fold';
 import { indexNames } from '../nameSearch';
-import { byDistance, KM_PER_DEGREE } from '../nearby';
+import { byDistance } from '../nearby';
 import { storeWith } from './arbitraries';
 
 const STORES = [

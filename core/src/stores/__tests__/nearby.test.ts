@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { distanceKm } from '../../geo/distance';
+import { distanceKm, KM_PER_DEGREE } from '../../geo/distance';
 import { passesAll, STORE_FILTERS } from '../filters';
 import { openStatus } from '../hours';
-import { byDistance, KM_PER_DEGREE, nearby } from '../nearby';
+import { byDistance, nearby } from '../nearby';
 import { anyInstant, anyPoint, anyStores, storeWith } from './arbitraries';
 
 it('lists what measuring and sorting every store lists', () => {

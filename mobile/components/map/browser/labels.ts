@@ -1,7 +1,7 @@
-import type { Point } from '@restaurant-coupon/core/geo/distance';
+import { moved, type Point } from '@restaurant-coupon/core/geo/distance';
 import type { Language } from '@restaurant-coupon/core/text/language';
 import L from 'leaflet';
-import { kmPerPoint, moved } from '@/utils/mapFrame';
+import { kmPerPoint } from '@/utils/mapFrame';
 import type { Pin } from '@/utils/mapPins';
 import type { NamedPoint } from './atlas';
 import { htmlIcon, RINGS_KM } from './ground';
