@@ -14,7 +14,7 @@ import { readInput } from './http/input';
 import { describeRoutes } from './http/openApi';
 import { limitRates } from './http/rateLimit';
 import { notFound } from './http/refusal';
-import type { App } from './http/routes';
+import { type App, scoped } from './http/routes';
 import { log } from './log';
 import { lotteryRoutes } from './lottery/routes';
 import { placeRoutes } from './places/routes';
@@ -25,7 +25,7 @@ const MAX_BODY_BYTES = 16 * 1024;
 const MAX_PARAMETER_LENGTH = 256;
 const REQUEST_TIMEOUT_MS = 30_000;
 
-const DOMAINS = [
+const domainRoutes = scoped(
   catalogRoutes,
   pictureRoutes,
   placeRoutes,
@@ -35,7 +35,7 @@ const DOMAINS = [
   benefitRoutes,
   lotteryRoutes,
   banquetRoutes,
-];
+);
 
 function logRequests(app: App, context: ServerContext): void {
   app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
@@ -71,9 +71,9 @@ export async function buildApp(context: ServerContext, browserBuild?: string): P
   limitRates(app, context);
   readInput(app);
   if (environment.logLevel === 'info') logRequests(app, context);
-  await describeRoutes(app);
+  await describeRoutes(app, clock);
 
-  for (const routes of DOMAINS) await app.register(async (scope) => routes(scope, context));
+  await domainRoutes(app, context);
   await app.register((scope) => browserBuildRoutes(scope, browserBuild));
   return app;
 }

@@ -83,4 +83,3 @@ export async function testChain(options: TestOptions = {}) {
   const claim = (member: Sender, code: string) => call('POST /share/claim', member, { code });
   return { ...server, till, call, join, visit, voidReceipt, card, benefits, share, claim };
 }
-export type TestChain = Awaited<ReturnType<typeof testChain>>;

@@ -2,8 +2,8 @@ import { HEADERS } from '@restaurant-coupon/core/contract/http';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
+import { bearerToken } from '../http/guard';
 import { invalidInput, type Refusal } from '../http/refusal';
-import type { App } from '../http/routes';
 import type { Caller } from './caller';
 import type { Account } from './members';
 import { signInRequired } from './refusals';
@@ -18,11 +18,6 @@ function badDeviceId(): Refusal {
   return invalidInput({
     [HEADERS.deviceId]: { ja: '端末のUUIDを送信してください', en: "Send the device's UUID" },
   });
-}
-
-/** Empty when the request has none. */
-export function bearerToken({ headers }: FastifyRequest): string {
-  return /^bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
 }
 
 export function deviceIdOf({ headers }: FastifyRequest): string | undefined {
@@ -52,17 +47,4 @@ export async function requireCaller(context: ServerContext, request: FastifyRequ
   const holder = account?.id ?? deviceId;
   if (!holder) throw badDeviceId();
   return { account, deviceId, holder };
-}
-
-/**
- * Runs `identify` for every route of this scope, before the input is validated, so that a stranger
- * always gets a 401. Returns the function with which a handler reads the result.
- */
-export function guard<T>(
-  app: App,
-  identify: (request: FastifyRequest) => Promise<T>,
-): (request: FastifyRequest) => T {
-  app.decorateRequest('identity');
-  app.addHook('preValidation', async (request) => request.setDecorator('identity', await identify(request)));
-  return (request) => request.getDecorator<T>('identity');
 }

@@ -7,12 +7,11 @@ import {
   signInSchema,
   signUpSchema,
 } from '@restaurant-coupon/core/contract/accounts';
+import { bearerToken, guard } from '../http/guard';
 import { idempotent } from '../http/idempotency';
-import type { Routes } from '../http/routes';
+import { type Routes, scoped } from '../http/routes';
 import {
-  bearerToken,
   deviceIdOf,
-  guard,
   MEMBER_OR_GUEST_SECURITY,
   MEMBER_SECURITY as security,
   requireCaller,
@@ -88,8 +87,4 @@ const pushRoutes: Routes = (app, context) => {
   });
 };
 
-export const accountRoutes: Routes = async (app, context) => {
-  for (const routes of [entryRoutes, memberRoutes, pushRoutes]) {
-    await app.register(async (scope) => routes(scope, context));
-  }
-};
+export const accountRoutes = scoped(entryRoutes, memberRoutes, pushRoutes);

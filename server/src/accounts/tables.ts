@@ -1,8 +1,3 @@
-import type { BenefitTables } from '../benefits/tables';
-import type { LotteryTables } from '../lottery/tables';
-import type { StampTables } from '../stamps/tables';
-import type { TillTables } from '../till/tables';
-
 /** A deleted member keeps only the id, so that it is never given to another. */
 interface MemberRow {
   id: string;
@@ -14,7 +9,7 @@ interface MemberRow {
   deleted: 0 | 1;
 }
 
-export interface MemberTables extends StampTables, TillTables, BenefitTables, LotteryTables {
+export interface AccountTables {
   members: MemberRow;
   sessions: { tokenHash: string; memberId: string; expiresAt: number };
   resetCodes: { memberId: string; codeHash: string; expiresAt: number };

@@ -1,5 +1,6 @@
 import type { BanquetReceipt } from '@restaurant-coupon/core/contract/banquets';
 import type { Command } from 'commander';
+import { requireStore } from '../cli/requireStore';
 import { withContext } from '../cli/withContext';
 import type { ServerContext } from '../context';
 import { writeCsv } from '../publishing/table/csv';
@@ -43,7 +44,10 @@ export function addBanquetCommands(program: Command): void {
       .option('--all', 'past ones too')
       .action((filter: BanquetFilter, command: Command) =>
         withContext(command, async (context) => {
-          process.stdout.write(write(await listBanquets(context, filter)));
+          const found = await listBanquets(context, filter);
+          // A store that has closed may still have requests.
+          if (found.length === 0 && filter.store !== undefined) requireStore(context, filter.store);
+          process.stdout.write(write(found));
         }),
       );
   }

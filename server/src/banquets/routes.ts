@@ -1,12 +1,13 @@
 import { banquetFaults } from '@restaurant-coupon/core/banquets/schedule';
 import { banquetReceiptSchema, banquetRequestSchema } from '@restaurant-coupon/core/contract/banquets';
 import { japanDate } from '@restaurant-coupon/core/time/japanTime';
-import { guard, MEMBER_OR_GUEST_SECURITY, optionalMember } from '../accounts/authenticate';
+import { MEMBER_OR_GUEST_SECURITY, optionalMember } from '../accounts/authenticate';
 import { holdAccount } from '../accounts/members';
 import { signInRequired } from '../accounts/refusals';
+import { guard } from '../http/guard';
 import { idempotent } from '../http/idempotency';
 import { invalidInput, Refusal } from '../http/refusal';
-import type { Routes } from '../http/routes';
+import { type Routes, scoped } from '../http/routes';
 import { requireTill, TILL_SECURITY } from '../till/keys';
 import { listBanquets, listedBanquetSchema } from './list';
 
@@ -52,7 +53,4 @@ const storeRoutes: Routes = (app, context) => {
   app.get('/till/banquets', { schema }, (request) => listBanquets(context, { store: storeOf(request) }));
 };
 
-export const banquetRoutes: Routes = async (app, context) => {
-  for (const routes of [dinerRoutes, storeRoutes])
-    await app.register(async (scope) => routes(scope, context));
-};
+export const banquetRoutes = scoped(dinerRoutes, storeRoutes);

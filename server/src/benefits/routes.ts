@@ -4,7 +4,8 @@ import {
   dessertChoiceSchema,
 } from '@restaurant-coupon/core/contract/benefits';
 import { z } from 'zod';
-import { guard, MEMBER_OR_GUEST_SECURITY as security, requireCaller } from '../accounts/authenticate';
+import { MEMBER_OR_GUEST_SECURITY as security, requireCaller } from '../accounts/authenticate';
+import { guard } from '../http/guard';
 import type { Routes } from '../http/routes';
 import { listBenefits } from './list';
 import { chooseDessert, markUsed } from './use';

@@ -1,7 +1,9 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import manifest from '../../../package.json';
 import { addMemberCommands } from '../accounts/commands';
 import { addBanquetCommands } from '../banquets/commands';
+import { addBackupCommands } from '../db/commands';
 import { errorCode, isOutage } from '../db/errors';
 import { addPublishingCommands } from '../publishing/commands';
 import { addTillKeyCommands } from '../till/commands';
@@ -11,12 +13,12 @@ const SERVER_PATIENCE_MS = 5000;
 
 function explain(error: unknown): string {
   const cause = (error instanceof Error ? error.message : String(error)) || errorCode(error);
-  if (errorCode(error) === 'EADDRINUSE') return `The port is in use. Choose another with --port. (${cause})`;
   return isOutage(error) ? `The database is unavailable: ${cause}` : cause;
 }
 
 const program = new Command('restaurant-coupon')
   .description("The server and staff tools of a restaurant chain's app")
+  .version(manifest.version)
   .option('--demo', 'work on the demo chain, which has a database of its own')
   .configureHelp({ showGlobalOptions: true });
 
@@ -32,26 +34,7 @@ addPublishingCommands(program);
 addTillKeyCommands(program);
 addBanquetCommands(program);
 addMemberCommands(program);
-program
-  .command('backup')
-  .description('write the whole database to one new SQLite file; servers may keep running')
-  .argument('<file>')
-  .action((file: string, _options, command: Command) =>
-    withContext(command, async ({ db }) => {
-      await (await import('../db/backup')).backUp(db, file);
-      console.log(`Backed up to ${file}.`);
-    }),
-  );
-program
-  .command('restore')
-  .description('load a backup into an empty database of either kind')
-  .argument('<file>')
-  .action((file: string, _options, command: Command) =>
-    withContext(command, async ({ db }) => {
-      await (await import('../db/backup')).restore(db, file);
-      console.log(`Restored ${file}.`);
-    }),
-  );
+addBackupCommands(program);
 
 // A reader such as `head` may close the pipe early.
 process.stdout.on('error', (error) => {

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { japanDate, MINUTE, SECOND } from '@restaurant-coupon/core/time/japanTime';
 import { buildApp } from '../app';
 import type { ServerContext } from '../context';
+import { errorCode } from '../db/errors';
 import { prune } from '../housekeeping';
 import type { App } from '../http/routes';
 import { logFailure } from '../log';
@@ -29,6 +30,18 @@ async function startDemo(context: ServerContext): Promise<Demo> {
   };
 }
 
+async function listen(app: App, host: string, port: number): Promise<string> {
+  try {
+    return await app.listen({ host, port });
+  } catch (error) {
+    const advice =
+      errorCode(error) === 'EADDRINUSE'
+        ? 'The port is in use. Choose another with --port.'
+        : 'The server cannot listen there. Check --host and --port.';
+    throw new Error(`${advice} (${(error as Error).message})`, { cause: error });
+  }
+}
+
 async function drain(app: App): Promise<void> {
   // A kept-alive connection that was busy when closing began would otherwise hold the server open.
   const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
@@ -43,7 +56,7 @@ export async function serve(context: ServerContext): Promise<void> {
   const { host, port } = context.environment;
   const demo = context.environment.demo ? await startDemo(context) : undefined;
   const app = await buildApp(context);
-  const address = await app.listen({ host, port });
+  const address = await listen(app, host, port);
   const signalled = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
 
   const stopping = new AbortController();

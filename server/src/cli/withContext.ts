@@ -1,6 +1,12 @@
 import type { Command } from 'commander';
 import { openContext, type ServerContext } from '../context';
-import { readEnvironment } from '../environment';
+import { type Environment, readEnvironment } from '../environment';
+
+export function environmentOf(command: Command): Environment {
+  const { demo, host, port } = command.optsWithGlobals<{ demo?: boolean; host?: string; port?: string }>();
+  const variables = { ...process.env, HOST: host ?? process.env.HOST, PORT: port ?? process.env.PORT };
+  return readEnvironment(variables, demo);
+}
 
 /** Runs a command's action on the migrated database that the settings and `--demo` choose. */
 export async function withContext(
@@ -8,9 +14,7 @@ export async function withContext(
   action: (context: ServerContext) => Promise<void> | void,
   databasePatienceMs = 0,
 ): Promise<void> {
-  const { demo, host, port } = command.optsWithGlobals<{ demo?: boolean; host?: string; port?: string }>();
-  const variables = { ...process.env, HOST: host ?? process.env.HOST, PORT: port ?? process.env.PORT };
-  const context = await openContext({ ...readEnvironment(variables, demo), databasePatienceMs });
+  const context = await openContext({ ...environmentOf(command), databasePatienceMs });
   try {
     await action(context);
   } finally {

@@ -19,6 +19,10 @@ async function migrated(db: Database): Promise<Database> {
   }
 }
 
+export function sqlitePath(dataDir: string): string {
+  return join(dataDir, 'restaurant-coupon.sqlite');
+}
+
 export async function openSqliteFile(path: string): Promise<Database> {
   const { sqliteDialect } = await import('./sqlite');
   return migrated(connect(sqliteDialect(path)));
@@ -31,7 +35,7 @@ export async function openDatabase({
 }: Environment): Promise<Database> {
   if (!databaseUrl) {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    return openSqliteFile(join(dataDir, 'restaurant-coupon.sqlite'));
+    return openSqliteFile(sqlitePath(dataDir));
   }
   const { postgresDialect } = await import('./postgres');
   // A migration may take longer than any request should.

@@ -1,9 +1,11 @@
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type { Clock } from '../context';
+import { PreparedReply } from './preparedReply';
 import type { App } from './routes';
 
 /** A route names its credentials as `schema: { security: [{ memberToken: [] }] }`. */
-export async function describeRoutes(app: App): Promise<void> {
+export async function describeRoutes(app: App, clock: Clock): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -17,7 +19,10 @@ export async function describeRoutes(app: App): Promise<void> {
     },
     transform: jsonSchemaTransform,
   });
-  app.get('/openapi.json', { schema: { hide: true }, config: { limit: { perMinute: 60 } } }, () =>
-    app.swagger(),
+  let document: PreparedReply | undefined;
+  app.get(
+    '/openapi.json',
+    { schema: { hide: true }, config: { limit: { perMinute: 60 } } },
+    (_request, reply) => (document ??= new PreparedReply(app.swagger())).send(reply, clock.now()),
   );
 }

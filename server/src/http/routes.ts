@@ -17,8 +17,14 @@ export type App = FastifyInstance<
   ZodTypeProvider
 >;
 
-/** A domain's routes. Each gets a scope of its own, so its hooks reach no other. */
 export type Routes = (app: App, context: ServerContext) => void | Promise<void>;
+
+/** Gives each group a scope of its own, so that its hooks reach no other. */
+export function scoped(...groups: Routes[]): Routes {
+  return async (app, context) => {
+    for (const routes of groups) await app.register(async (scope) => routes(scope, context));
+  };
+}
 
 export interface RouteLimit {
   /** Requests from one address, before RATE_LIMIT_FACTOR. */

@@ -1,5 +1,6 @@
 import { drawSchema, lotteryStatusSchema } from '@restaurant-coupon/core/contract/benefits';
-import { guard, MEMBER_OR_GUEST_SECURITY as security, requireCaller } from '../accounts/authenticate';
+import { MEMBER_OR_GUEST_SECURITY as security, requireCaller } from '../accounts/authenticate';
+import { guard } from '../http/guard';
 import { idempotent } from '../http/idempotency';
 import type { Routes } from '../http/routes';
 import { drawLottery, lotteryStatus } from './draws';

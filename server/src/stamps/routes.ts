@@ -5,7 +5,8 @@ import {
   shareRequestSchema,
   stampCardSchema,
 } from '@restaurant-coupon/core/contract/stamps';
-import { guard, MEMBER_SECURITY as security, requireMember } from '../accounts/authenticate';
+import { MEMBER_SECURITY as security, requireMember } from '../accounts/authenticate';
+import { guard } from '../http/guard';
 import { idempotent } from '../http/idempotency';
 import type { Routes } from '../http/routes';
 import { claimShare } from './claim';

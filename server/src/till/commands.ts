@@ -1,4 +1,5 @@
 import type { Command } from 'commander';
+import { requireStore } from '../cli/requireStore';
 import { withContext } from '../cli/withContext';
 import { createTillKey, revokeTillKeys } from './keys';
 
@@ -12,6 +13,7 @@ export function addTillKeyCommands(program: Command): void {
     .description("print a new key; the store's other keys go on working")
     .action((storeId: string, _options, command: Command) =>
       withContext(command, async (context) => {
+        requireStore(context, storeId);
         const key = await createTillKey(context, storeId);
         console.log(`A till key for store ${storeId}. It cannot be shown again:`);
         console.log(key);

@@ -1,16 +1,15 @@
 import type { FastifyRequest } from 'fastify';
-import { bearerToken } from '../accounts/authenticate';
 import { randomToken } from '../accounts/secrets';
 import type { ServerContext } from '../context';
 import { lookup } from '../db/lookup';
 import { digest } from '../digest';
+import { bearerToken } from '../http/guard';
 import { badTillKey } from './refusals';
 
 export const TILL_SECURITY = [{ tillKey: [] }];
 
 /** The store's earlier keys go on working. Only a hash is stored, so the key cannot be shown again. */
-export async function createTillKey({ db, catalog, clock }: ServerContext, storeId: string): Promise<string> {
-  if (!catalog.stores.has(storeId)) throw new Error(`No published store has the id "${storeId}".`);
+export async function createTillKey({ db, clock }: ServerContext, storeId: string): Promise<string> {
   const key = `till_${randomToken()}`;
   await db
     .insertInto('tillKeys')

@@ -1,5 +1,5 @@
 import type { FastifyRequest } from 'fastify';
-import { guard } from '../accounts/authenticate';
+import { guard } from '../http/guard';
 import type { Routes } from '../http/routes';
 import { requireTill, TILL_SECURITY as security } from './keys';
 import { otherStore } from './refusals';

@@ -48,12 +48,14 @@ test('staff confirm, list and export, and what a diner typed stays text', async 
   const { body } = await call('POST /banquet', {}, { ...tuesday, phone: '09000001234', note: '=1+1\nx' });
   const run = (...args: string[]) => runCli(['banquets', ...args], variables);
   await run('confirm', body.id);
-  const [list, csv, unknown] = await Promise.all([
+  const [list, csv, unknown, mistyped] = await Promise.all([
     run('list', '--all'),
     run('export', '--all'),
     run('decline', 'x'),
+    run('list', '--store', 's1'),
   ]);
   expect(list.stdout).toMatch(/confirmed.*=1\+1 x/);
   expect(csv.stdout).toContain(`'09000001234,"'=1+1\nx"`);
   expect(unknown.stderr).toContain('No banquet request has the id "x"');
+  expect(mistyped.stderr).toContain('No published store has the id "s1"');
 }, 60_000);

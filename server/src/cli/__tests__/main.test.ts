@@ -25,6 +25,15 @@ test('--demo keeps to its own database, before or after the command', async () =
   expect(readdirSync(DATA_DIR)).toEqual(['demo']);
 });
 
+test('backup does not pass off a new, empty database as the chain', async () => {
+  const DATA_DIR = tempFolder(afterTest);
+  expect(await runCli(['backup', join(DATA_DIR, 'a')], { DATA_DIR })).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('There is no database in'),
+  });
+  expect(readdirSync(DATA_DIR)).toEqual([]);
+});
+
 test('a bad setting or a port in use is one line and a failure', async () => {
   const { variables } = await testContext();
   const { url } = await spawnServer(afterTest, variables);

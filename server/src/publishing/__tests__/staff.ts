@@ -8,7 +8,7 @@ import type { Topic } from '../../catalog/versions';
 import { importFile, PUBLISHERS } from '../importFile';
 import type { ImportOptions } from '../job';
 
-export const SAMPLES = fileURLToPath(new URL('../../../../samples', import.meta.url));
+const SAMPLES = fileURLToPath(new URL('../../../../samples', import.meta.url));
 export const NO_CHANGES = { added: [], changed: [], withdrawn: [] };
 
 /** A database, and a folder that holds the samples and whatever file a test saves. */
