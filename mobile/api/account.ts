@@ -26,10 +26,6 @@ export const signUp = entryAt<SignUp>('/auth/signup');
 export const signIn = entryAt<SignIn>('/auth/signin');
 export const resetPassword = entryAt<PasswordReset>('/auth/reset');
 
-export async function revokeSession(): Promise<void> {
-  await send({ method: 'POST', url: '/auth/signout', personal: true });
-}
-
 export function changeProfile(body: ProfileChange): Promise<Member> {
   return request({ method: 'PATCH', url: '/me', body, personal: true }, memberSchema);
 }

@@ -1,13 +1,6 @@
-import {
-  type BanquetReceipt,
-  banquetReceiptSchema,
-  type BanquetRequest,
-} from '@restaurant-coupon/core/contract/banquets';
-import { request } from './client';
+import type { BanquetRequest } from '@restaurant-coupon/core/contract/banquets';
+import { send } from './client';
 
-export function requestBanquet(body: BanquetRequest, idempotencyKey: string): Promise<BanquetReceipt> {
-  return request(
-    { method: 'POST', url: '/banquet', body, personal: true, idempotencyKey },
-    banquetReceiptSchema,
-  );
+export async function requestBanquet(body: BanquetRequest, idempotencyKey: string): Promise<void> {
+  await send({ method: 'POST', url: '/banquet', body, personal: true, idempotencyKey });
 }

@@ -6,21 +6,15 @@ import type {
   SignIn,
   SignUp,
 } from '@restaurant-coupon/core/contract/accounts';
-import {
-  changeProfile,
-  deleteAccount,
-  memberResource,
-  resetPassword,
-  revokeSession,
-  signIn,
-  signUp,
-} from '@/api/account';
+import { changeProfile, deleteAccount, memberResource, resetPassword, signIn, signUp } from '@/api/account';
+import { checkSession } from '@/api/session';
 import { i18n } from '@/locales/i18n';
+import { queueRevocation, sendRevocations } from '@/services/revocations';
 import { showToast } from '@/services/toast';
-import { clearStores } from '@/stores/persistedStore';
+import { useDeletionStore, useSessionStore } from '@/stores/sessionStore';
 import { usePersonalWrite } from './usePersonalWrite';
 import { type Loadable, updateResource, useResource } from './useResource';
-import { beginSession, endSession, useIsMember } from './useSession';
+import { beginSession, endSession, forgetDeletedAccount, useIsMember } from './useSession';
 import { useWrite, type Write } from './useWrite';
 
 export function useMember(): Loadable<Member> {
@@ -53,17 +47,23 @@ export function useProfileChange(): Write<ProfileChange, Member> {
   });
 }
 
-/** Never waits for the server: without a signal, the phone still forgets the only copy of the token. */
+/** Never waits for the server, which is told when there is a signal. */
 export async function signOut(): Promise<void> {
-  revokeSession().catch(() => undefined);
+  const { token } = useSessionStore.getState();
+  if (token !== null) await queueRevocation(token);
   await endSession();
   showToast(i18n.t('account.signedOut'));
+  await sendRevocations().catch(() => undefined);
+}
+
+async function requestDeletion(): Promise<void> {
+  // A session that had ended already must not pass for a deleted account.
+  await checkSession();
+  useDeletionStore.setState({ unanswered: true });
+  await deleteAccount();
 }
 
 /** The phone forgets nothing until the server has confirmed. */
-export function useAccountDeletion(onDeleted: () => void): Write<undefined, void> {
-  return useWrite(deleteAccount, async () => {
-    onDeleted();
-    await Promise.all([endSession(), clearStores('diner')]);
-  });
+export function useAccountDeletion(): Write<undefined, void> {
+  return useWrite(requestDeletion, forgetDeletedAccount);
 }

@@ -1,21 +1,25 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { banquetFaults } from '@restaurant-coupon/core/banquets/schedule';
 import {
   type BanquetInput,
-  type BanquetReceipt,
   type BanquetRequest,
   banquetRequestSchema,
 } from '@restaurant-coupon/core/contract/banquets';
 import type { Store } from '@restaurant-coupon/core/contract/catalog';
 import type { CalendarDate } from '@restaurant-coupon/core/time/japanTime';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useEffect, useState } from 'react';
 import { requestBanquet } from '@/api/banquets';
-import { useServerFieldErrors } from './useServerFieldErrors';
+import { drafts } from '@/services/drafts';
 import { useWrite, type Write } from './useWrite';
+import { useWriteForm, type WriteForm } from './useWriteForm';
+
+const BLANK = { date: '', time: '', partySize: '', name: '', phone: '', note: '' };
 
 interface BanquetForm {
-  form: UseFormReturn<BanquetInput, unknown, BanquetRequest>;
-  write: Write<BanquetRequest, BanquetReceipt>;
+  form: WriteForm<BanquetInput, BanquetRequest>;
+  /** Its result is the request that the server took. */
+  write: Write<BanquetRequest, BanquetRequest>;
+  unsaved: boolean;
+  dropDraft: () => void;
 }
 
 export function useBanquetForm(store: Store, today: CalendarDate): BanquetForm {
@@ -24,11 +28,24 @@ export function useBanquetForm(store: Store, today: CalendarDate): BanquetForm {
       context.addIssue({ code: 'custom', path: [field], message });
     }
   });
-  const form = useForm<BanquetInput, unknown, BanquetRequest>({
-    resolver: zodResolver(schema),
-    defaultValues: { storeId: store.id, date: '', time: '', partySize: '', name: '', phone: '', note: '' },
+  const draftKey = `banquet.${store.id}`;
+  const [draft] = useState(() => JSON.parse(drafts.getItem(draftKey) ?? 'null') as BanquetInput | null);
+  const dropDraft = (): void => drafts.removeItem(draftKey);
+  const write = useWrite(async (request: BanquetRequest, idempotencyKey) => {
+    await requestBanquet(request, idempotencyKey);
+    dropDraft();
+    return request;
   });
-  const write = useWrite(requestBanquet);
-  useServerFieldErrors(form.setError, write.failure);
-  return { form, write };
+  const form = useWriteForm(schema, draft ?? { ...BLANK, storeId: store.id }, write);
+
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => drafts.setItem(draftKey, JSON.stringify(values)),
+      }),
+    [subscribe, draftKey],
+  );
+  return { form, write, unsaved: form.formState.isDirty || draft !== null, dropDraft };
 }

@@ -50,10 +50,6 @@ export function useLottery(): Lottery {
     // After a lost reply or a draw on another phone, the server's record answers for the failed request.
     if (failure && result) reset();
   }, [failure, result, reset]);
-  const refusal = failure?.refusal;
-  useEffect(() => {
-    if (refusal) void refresh();
-  }, [refusal, refresh]);
 
   return { status, result, draw: () => submit(today), pending, failure };
 }

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { putPushToken } from '@/api/pushToken';
 import { watchForeground } from '@/services/foreground';
 import { push } from '@/services/push';
 import { useNotificationStore } from '@/stores/notificationStore';
@@ -27,8 +26,7 @@ export function useNotificationSwitch(): NotificationSwitch {
       useNotificationStore.setState({ denied: !granted });
       if (!granted) return;
     }
-    useNotificationStore.setState({ enabled: on, knownIds: null });
-    await Promise.allSettled([push.checkInBackground(on), on || putPushToken(null)]);
+    useNotificationStore.setState({ enabled: on, knownIds: null, tokenToWithdraw: !on });
   }
   return { on: enabled && allowed, blocked: !allowed && (denied || enabled), turn };
 }

@@ -23,9 +23,14 @@ function useOpenedItem(): void {
   }, [opened, launching, clerkIsLooking]);
 }
 
-async function sendToken(): Promise<void> {
-  const token = await push.register();
-  if (token !== null && useNotificationStore.getState().enabled) await putPushToken(token);
+async function updateToken(): Promise<void> {
+  const token = useNotificationStore.getState().enabled ? await push.register() : null;
+  // The switch may have moved while the system looked for the token.
+  const { enabled, tokenToWithdraw } = useNotificationStore.getState();
+  if (enabled && token !== null) await putPushToken(token);
+  if (!tokenToWithdraw) return;
+  await putPushToken(null);
+  useNotificationStore.setState({ tokenToWithdraw: false });
 }
 
 /** Announces new items, opens the one behind a notification, and keeps the server's token current. */
@@ -39,7 +44,7 @@ export function useNotifications(): void {
     if (enabled && news) announceNews(news).catch(console.error);
   }, [enabled, news]);
   useEffect(() => {
-    // A token that does not get through is sent again at the next launch.
-    if (enabled) sendToken().catch(() => undefined);
+    // What fails here is tried again at the next launch.
+    void Promise.allSettled([push.checkInBackground(enabled), updateToken()]);
   }, [enabled, isMember]);
 }

@@ -27,29 +27,35 @@ export interface Write<Input, Result> {
  */
 export function useWrite<Input, Result>(
   write: (input: Input, idempotencyKey: string) => Promise<Result>,
-  onSuccess?: (result: Result, input: Input) => unknown,
+  onSuccess?: (result: Result) => unknown,
 ): Write<Input, Result> {
   const { t } = useTranslation();
   const unanswered = useRef(new Map<string, string>());
   const { mutate, isPending, data, error, reset } = useMutation({
     mutationFn: async (input: Input) => {
       const fingerprint = JSON.stringify([input]);
+      const isRetry = unanswered.current.size > 0;
       const key = unanswered.current.get(fingerprint) ?? randomId();
       unanswered.current.set(fingerprint, key);
       try {
         const result = await write(input, key);
         unanswered.current.delete(fingerprint);
+        // The signal is back, so the offline banner can go.
+        if (isRetry) void refreshResources();
         return result;
       } catch (failure) {
-        if (failure instanceof RefusedError) unanswered.current.delete(fingerprint);
-        // The write may have gone through, and if the server is away the offline banner should say so.
-        else void refreshResources();
+        const refused = failure instanceof RefusedError;
+        if (refused) unanswered.current.delete(fingerprint);
+        // An unanswered write may have gone through, and a conflict means that the screen is out of date.
+        if (!refused || failure.status === 409) void refreshResources();
         throw failure;
       }
     },
     onSuccess,
   });
   const refusal = error instanceof RefusedError ? error.refusal : undefined;
-  const failure = error && { message: refusal?.message ?? t('common.unreachable'), refusal };
+  // An ended session is answered by the sign-in screen, and is old news by the time the diner is back.
+  const failed = error !== null && refusal?.code !== 'unauthorized';
+  const failure = failed ? { message: refusal?.message ?? t('common.unreachable'), refusal } : null;
   return { submit: mutate, pending: isPending, result: data, failure, reset };
 }

@@ -1,20 +1,19 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DoneScreen } from '@/components/form/DoneScreen';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useAccountDeletion } from '@/hooks/useAccount';
-import { useIsMember } from '@/hooks/useSession';
-import type { Write } from '@/hooks/useWrite';
-import { goBack } from '@/utils/navigation';
+import { useIsMember, useWasDeleted } from '@/hooks/useSession';
 import { SignInFirst } from './SignInFirst';
 
-function Warning({ deletion }: { deletion: Write<undefined, void> }): ReactElement {
+function Warning(): ReactElement {
   const { t } = useTranslation();
+  const deletion = useAccountDeletion();
   const [asking, setAsking] = useState(false);
   const { failure, pending } = deletion;
   const ask = (): void => {
@@ -54,19 +53,9 @@ function Warning({ deletion }: { deletion: Write<undefined, void> }): ReactEleme
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const isMember = useIsMember();
-  const [deleted, setDeleted] = useState(false);
-  const deletion = useAccountDeletion(() => setDeleted(true));
-  if (deleted) {
-    return (
-      <Screen title={t('account.delete')}>
-        <EmptyState
-          icon="checkmark-circle-outline"
-          title={t('account.deleted')}
-          body={t('account.deletedBody')}
-          action={{ label: t('common.close'), onPress: goBack }}
-        />
-      </Screen>
-    );
+  const title = t('account.delete');
+  if (useWasDeleted()) {
+    return <DoneScreen title={title} outcome={t('account.deleted')} body={t('account.deletedBody')} />;
   }
-  return isMember ? <Warning deletion={deletion} /> : <SignInFirst title={t('account.delete')} />;
+  return isMember ? <Warning /> : <SignInFirst title={title} />;
 }

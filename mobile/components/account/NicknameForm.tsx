@@ -1,24 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ProfileChange, profileChangeSchema } from '@restaurant-coupon/core/contract/accounts';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
 import { useProfileChange } from '@/hooks/useAccount';
-import { useServerFieldErrors } from '@/hooks/useServerFieldErrors';
+import { useWriteForm } from '@/hooks/useWriteForm';
 
 export function NicknameForm({ nickname }: ProfileChange): ReactElement {
   const { t } = useTranslation();
   const change = useProfileChange();
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(profileChangeSchema),
-    defaultValues: { nickname },
-  });
-  useServerFieldErrors(setError, change.failure);
+  const { control, submit } = useWriteForm(profileChangeSchema, { nickname }, change);
   const unsaved = useWatch({ control, name: 'nickname' }).trim() !== nickname;
-  const submit = handleSubmit((values) => change.submit(values));
   return (
     <>
       <TextField
@@ -26,7 +20,7 @@ export function NicknameForm({ nickname }: ProfileChange): ReactElement {
         name="nickname"
         label={t('account.nickname')}
         returnKeyType="done"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={submit}
       />
       <SubmitButton label={t('account.save')} write={change} disabled={!unsaved} onPress={submit} />
       <DiscardGuard unsaved={unsaved} />

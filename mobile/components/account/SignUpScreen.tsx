@@ -1,13 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { earliestBirthday, isPlausibleBirthday } from '@restaurant-coupon/core/birthday/plausibility';
 import { type SignUp, signUpSchema } from '@restaurant-coupon/core/contract/accounts';
 import { failsAs } from '@restaurant-coupon/core/contract/fieldMessages';
 import { addDays, type CalendarDate } from '@restaurant-coupon/core/time/japanTime';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { DateField } from '@/components/form/DateField';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { SubmitButton } from '@/components/form/SubmitButton';
@@ -19,11 +16,12 @@ import { Screen } from '@/components/ui/Screen';
 import { useSignUp } from '@/hooks/useAccount';
 import { useFormats } from '@/hooks/useLanguage';
 import { useToday } from '@/hooks/useNow';
-import { useServerFieldErrors } from '@/hooks/useServerFieldErrors';
 import { useIsMember } from '@/hooks/useSession';
-import { EMAIL_INPUT, GOES_ON, PASSWORD_INPUT } from './credentialInputs';
+import { useWriteForm } from '@/hooks/useWriteForm';
+import { EmailField, PasswordField } from './CredentialFields';
 
 const PICKER_START = '1990-01-01';
+const BLANK = { email: '', password: '', nickname: '', birthday: '' };
 
 function schemaOn(today: CalendarDate): typeof signUpSchema {
   const { birthday } = signUpSchema.shape;
@@ -40,41 +38,26 @@ export function SignUpScreen(): ReactElement {
   const signUp = useSignUp();
   const [unconfirmed, setUnconfirmed] = useState<SignUp>();
   const [confirmedBirthday, setConfirmedBirthday] = useState<CalendarDate>();
-  const { control, formState, handleSubmit, setError, setFocus } = useForm({
-    resolver: zodResolver(schemaOn(today)),
-    defaultValues: { email: '', password: '', nickname: '', birthday: '' },
-  });
-  useServerFieldErrors(setError, signUp.failure);
 
   const send = (values: SignUp): void => {
     setUnconfirmed(undefined);
     setConfirmedBirthday(values.birthday);
     signUp.submit(values);
   };
-  const submit = handleSubmit((values) => {
-    Keyboard.dismiss();
-    if (values.birthday === confirmedBirthday) send(values);
-    else setUnconfirmed(values);
+  const { control, formState, setFocus, submit } = useWriteForm(schemaOn(today), BLANK, {
+    ...signUp,
+    submit: (values) => (values.birthday === confirmedBirthday ? send(values) : setUnconfirmed(values)),
   });
 
   return (
     <Screen title={t('account.signUp')}>
-      <TextField
-        {...EMAIL_INPUT}
-        control={control}
-        name="email"
-        label={t('account.email')}
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <TextField
-        {...PASSWORD_INPUT}
-        {...GOES_ON}
+      <EmailField control={control} name="email" onNext={() => setFocus('password')} />
+      <PasswordField
+        isNew
         control={control}
         name="password"
         label={t('account.password')}
-        hint={t('account.passwordHint')}
-        autoComplete="new-password"
-        onSubmitEditing={() => setFocus('nickname')}
+        onNext={() => setFocus('nickname')}
       />
       <TextField control={control} name="nickname" label={t('account.nickname')} returnKeyType="done" />
       <DateField

@@ -47,7 +47,7 @@ export function DateInput({
         onPress={toggle}
         style={[controlStyles.box, styles.box, invalid && controlStyles.invalid]}
       >
-        <Text variant="input" color={value ? 'text' : 'textSecondary'}>
+        <Text variant="input" color={value ? 'text' : 'textSecondary'} style={styles.shown}>
           {shown}
         </Text>
         <Icon name="calendar-outline" color="textSecondary" />
@@ -72,6 +72,7 @@ export function DateInput({
 }
 
 const styles = StyleSheet.create({
-  box: { justifyContent: 'space-between', paddingHorizontal: spacing.lg },
+  box: { paddingHorizontal: spacing.lg },
+  shown: { flex: 1 },
   picker: { alignSelf: 'center' },
 });

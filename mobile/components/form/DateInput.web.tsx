@@ -33,5 +33,6 @@ const inputStyle: CSSProperties = {
   fontFamily: typography.input.fontFamily,
   fontSize: typography.input.fontSize,
   minWidth: 0,
+  outlineColor: colors.primary,
   padding: `0 ${spacing.lg}px`,
 };

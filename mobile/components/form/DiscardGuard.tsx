@@ -4,8 +4,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
+interface Props {
+  unsaved: boolean;
+  onDiscard?: () => void;
+}
+
 /** Asks before the diner leaves a screen with typed text that is not saved. */
-export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactElement | null {
+export function DiscardGuard({ unsaved, onDiscard }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [departure, setDeparture] = useState<NavigationAction>();
@@ -13,6 +18,7 @@ export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactElement | 
   if (!departure) return null;
   const leave = (): void => {
     setDeparture(undefined);
+    onDiscard?.();
     navigation.dispatch(departure);
   };
   return (

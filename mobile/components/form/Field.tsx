@@ -11,7 +11,7 @@ interface Props {
   hint?: string;
   /** A schema's error key, or the server's own words. */
   error?: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A form control with its label above, and its error or hint below. */

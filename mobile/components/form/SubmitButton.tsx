@@ -7,7 +7,7 @@ import type { WriteFailure } from '@/hooks/useWrite';
 interface Props {
   label: string;
   write: { pending: boolean; failure: WriteFailure | null };
-  onPress: () => unknown;
+  onPress: () => void;
   disabled?: boolean;
 }
 
@@ -21,7 +21,7 @@ export function SubmitButton({ label, write: { pending, failure }, onPress, disa
         label={failure && !failure.refusal ? t('common.retry') : label}
         busy={pending}
         disabled={disabled}
-        onPress={() => void onPress()}
+        onPress={onPress}
       />
     </>
   );

@@ -8,16 +8,20 @@ import { radius, spacing } from '@/constants/layout';
 import { typography } from '@/constants/typography';
 import { controlStyles, Field } from './Field';
 
-interface Props<Values extends FieldValues, Output> extends TextInputProps {
+export interface TextFieldProps<Values extends FieldValues, Output> extends TextInputProps {
   control: Control<Values, unknown, Output>;
   name: Path<Values>;
   label: string;
   hint?: string;
+  /** Makes the return key lead on, by calling this. An iPhone's number pad gains a key for it. */
+  onNext?: () => void;
 }
 
 /** The input is uncontrolled: writing a value back breaks Japanese conversion on iOS. */
-export function TextField<Values extends FieldValues, Output>(props: Props<Values, Output>): ReactElement {
-  const { control, name, label, hint, secureTextEntry, ...input } = props;
+export function TextField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+): ReactElement {
+  const { control, name, label, hint, onNext, secureTextEntry, ...input } = props;
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
@@ -33,8 +37,9 @@ export function TextField<Values extends FieldValues, Output>(props: Props<Value
           defaultValue={initialText}
           onChangeText={onChange}
           onBlur={onBlur}
+          maxFontSizeMultiplier={2}
           secureTextEntry={secureTextEntry && !revealed}
-          placeholderTextColor={colors.textSecondary}
+          {...(onNext && { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
           {...input}
           style={[styles.input, input.multiline && styles.multiline]}
         />
@@ -59,6 +64,7 @@ const styles = StyleSheet.create({
     color: colors.text,
     flex: 1,
     minWidth: 0,
+    outlineColor: colors.primary,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },

@@ -5,6 +5,9 @@ import { Row } from '@/components/ui/Row';
 import { colors } from '@/constants/colors';
 import { useNotificationSwitch } from '@/hooks/useNotificationSwitch';
 
+// A browser reads the second, and would otherwise draw it teal.
+const THUMB = { thumbColor: colors.background, activeThumbColor: colors.background };
+
 export function NotificationToggle(): ReactElement {
   const { t } = useTranslation();
   const { on, blocked, turn } = useNotificationSwitch();
@@ -30,7 +33,8 @@ export function NotificationToggle(): ReactElement {
           aria-label={label}
           value={on}
           onValueChange={(next) => void turn(next)}
-          trackColor={{ false: colors.inputBorder, true: colors.accent }}
+          trackColor={{ false: colors.inputBorder, true: colors.primary }}
+          {...THUMB}
         />
       }
     />

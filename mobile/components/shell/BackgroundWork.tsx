@@ -2,7 +2,7 @@ import { useBenefitDelivery } from '@/hooks/useBenefits';
 import { useBookmarkPruning } from '@/hooks/useBookmarks';
 import { useNotifications } from '@/hooks/useNotifications';
 import { usePage } from '@/hooks/usePage';
-import { useSignInWhenRefused } from '@/hooks/useSession';
+import { useSessionFollowUp, useSignInWhenRefused } from '@/hooks/useSession';
 import { useSync } from '@/hooks/useSync';
 import { useHeavyScreensAhead } from './heavyScreen';
 
@@ -12,6 +12,7 @@ export function BackgroundWork(): null {
   useBookmarkPruning();
   useBenefitDelivery();
   useSignInWhenRefused();
+  useSessionFollowUp();
   useNotifications();
   usePage();
   useHeavyScreensAhead();

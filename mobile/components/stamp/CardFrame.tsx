@@ -22,15 +22,22 @@ export function CardFrame({ caption, title, badge, children }: Props): ReactElem
         end={{ x: 1, y: 1 }}
         style={styles.head}
       >
-        <View style={styles.words}>
-          <Text variant="small" color="inverse" numberOfLines={1}>
-            {caption}
-          </Text>
-          <Text role="heading" aria-level={2} variant="hero" color="inverse" maxFontSizeMultiplier={1.3}>
+        <Text variant="small" color="inverse" numberOfLines={1}>
+          {caption}
+        </Text>
+        <View style={styles.headline}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="hero"
+            color="inverse"
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
             {title}
           </Text>
+          <View>{badge !== undefined && <Badge label={badge} />}</View>
         </View>
-        <View>{badge !== undefined && <Badge label={badge} />}</View>
       </LinearGradient>
       <View style={styles.body}>{children}</View>
     </View>
@@ -45,7 +52,8 @@ const styles = StyleSheet.create({
     boxShadow: shadows.card,
     overflow: 'hidden',
   },
-  head: { alignItems: 'center', backgroundColor: colors.primary, flexDirection: 'row', padding: spacing.lg },
-  words: { flex: 1 },
+  head: { backgroundColor: colors.primary, padding: spacing.lg },
+  headline: { alignItems: 'center', columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexShrink: 1 },
   body: { gap: spacing.sm, padding: spacing.md },
 });

@@ -1,13 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { claimSchema } from '@restaurant-coupon/core/contract/stamps';
 import { japanTimeOfDay } from '@restaurant-coupon/core/time/japanTime';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SignInFirst } from '@/components/account/SignInFirst';
+import { DoneScreen } from '@/components/form/DoneScreen';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -15,39 +13,23 @@ import { useHasPassed } from '@/hooks/useHasPassed';
 import { everyMinute } from '@/hooks/useNow';
 import { useIsMember } from '@/hooks/useSession';
 import { useShareClaim, useStampCard } from '@/hooks/useStamps';
-import { goBack } from '@/utils/navigation';
+import { useWriteForm } from '@/hooks/useWriteForm';
 
 export function ReceiveScreen(): ReactElement {
   const { t } = useTranslation();
   const title = t('stamps.receive');
   const claim = useShareClaim();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(claimSchema),
-    defaultValues: { code: '' },
-  });
+  const { control, submit } = useWriteForm(claimSchema, { code: '' }, claim);
   const refusal = claim.failure?.refusal;
   const retryAt = refusal?.retryAt;
   const locked = !useHasPassed(retryAt);
   // Watching the card gives the received stamps their haptic, and fetches any benefit that they earn.
   useStampCard();
   if (!useIsMember()) return <SignInFirst title={title} />;
+  if (claim.result)
+    return <DoneScreen title={title} outcome={t('stamps.received', { count: claim.result.count })} />;
 
-  if (claim.result) {
-    return (
-      <Screen title={title}>
-        <EmptyState
-          icon="checkmark-circle-outline"
-          title={t('stamps.received', { count: claim.result.count })}
-          action={{ label: t('common.close'), onPress: goBack }}
-        />
-      </Screen>
-    );
-  }
-  const submit = handleSubmit((values) => {
-    if (!locked && !claim.pending) claim.submit(values);
-  });
-  // A lock that has ended and a sign-in that has been made are old news.
-  const outdated = (retryAt !== undefined && !locked) || refusal?.code === 'unauthorized';
+  const lockEnded = retryAt !== undefined && !locked;
   return (
     <Screen title={title}>
       <Text color="textSecondary">{t('stamps.receiveLead')}</Text>
@@ -59,7 +41,7 @@ export function ReceiveScreen(): ReactElement {
         autoComplete="off"
         autoFocus
         returnKeyType="go"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={locked ? undefined : submit}
       />
       {locked && retryAt && refusal.code === 'share_code_invalid' && (
         <Notice
@@ -71,7 +53,7 @@ export function ReceiveScreen(): ReactElement {
       )}
       <SubmitButton
         label={t('stamps.claim')}
-        write={outdated ? { ...claim, failure: null } : claim}
+        write={lockEnded ? { ...claim, failure: null } : claim}
         disabled={locked}
         onPress={submit}
       />

@@ -11,6 +11,7 @@ export const banquet: Translation<typeof japanese> = {
   nextDay: '{{time}} next day',
   partySize: 'Party size',
   partyHint: '2 to 100 people',
+  people: '{{partySize}} people',
   name: 'Name',
   phone: 'Phone',
   note: 'Note (optional)',
@@ -18,7 +19,4 @@ export const banquet: Translation<typeof japanese> = {
   send: 'Send request',
   sent: 'Request sent — the store will contact you to confirm',
   unavailable: 'This store does not take banquet requests',
-  discardTitle: 'Discard this request?',
-  discardBody: 'What you entered will be lost.',
-  discard: 'Discard',
 };

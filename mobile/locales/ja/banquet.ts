@@ -8,6 +8,7 @@ export const banquet = {
   nextDay: '翌{{time}}',
   partySize: '人数',
   partyHint: '2〜100名',
+  people: '{{partySize}}名',
   name: 'お名前',
   phone: '電話番号',
   note: 'ご要望（任意）',
@@ -15,7 +16,4 @@ export const banquet = {
   send: '予約を申し込む',
   sent: '申し込みを送信しました。店舗から確認のご連絡をいたします',
   unavailable: 'この店舗では宴会予約を受け付けていません',
-  discardTitle: '入力内容を破棄しますか？',
-  discardBody: '入力した内容は保存されません。',
-  discard: '破棄する',
 };

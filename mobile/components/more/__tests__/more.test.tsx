@@ -1,8 +1,10 @@
+import { registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import * as Notifications from 'expo-notifications';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { defineTask } from 'expo-task-manager';
 import { Linking } from 'react-native';
+import { redirectSystemPath } from '@/app/+native-intent';
 import '@/services/newsTask';
 import { launch, press, relaunch, wait } from '@/testing/app';
 import { aCoupon, aNewsItem, aStore } from '@/testing/fixtures';
@@ -10,9 +12,19 @@ import { fireOpen, push } from '@/testing/localPush';
 import { standIn } from '@/testing/standIn';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-task', () => ({ BackgroundTaskResult: { Success: 1, Failed: 2 } }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(),
+}));
 jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
   setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: async () => ({ granted: false }),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  scheduleNotificationAsync: jest.fn(),
+  addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   getLastNotificationResponse: () => ({
     notification: { request: { content: { data: { newsId: 'spring' } } } },
   }),
@@ -27,17 +39,26 @@ jest.mock('expo-file-system', () => ({
   }),
 }));
 
-const runBackgroundTask = jest.mocked(defineTask).mock.calls[0][1];
+const [taskName, runBackgroundTask] = jest.mocked(defineTask).mock.calls[0];
 const phonePush = jest.requireActual('@/services/push').push;
 const fresh = aNewsItem({ id: 'fresh', title: '新メニュー', body: '本日発売', notify: true });
 
-async function turnOnNotifications() {
-  await launch('/more');
-  fireEvent(screen.getByLabelText('Notifications'), 'valueChange', true);
+async function turnNotifications(on: boolean) {
+  fireEvent(screen.getByLabelText('Notifications'), 'valueChange', on);
   await wait();
 }
 
-beforeEach(() => jest.clearAllMocks());
+async function turnOnNotifications() {
+  await launch('/more');
+  await turnNotifications(true);
+}
+
+const localPush = { ...push };
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  Object.assign(push, localPush);
+});
 
 test('the background task announces a new item once, and no earlier one', async () => {
   const earlier = aNewsItem({ notify: true });
@@ -71,13 +92,45 @@ test('a notification opens an item that is not cached yet', async () => {
 });
 
 test("the phone's service opens the item behind a cold start, and may have no token", async () => {
-  const onOpen = jest.spyOn(push, 'onOpen').mockImplementation(phonePush.onOpen);
+  push.onOpen = phonePush.onOpen;
   await launch();
   await wait();
-  onOpen.mockRestore();
   expect(screen.getByText('春の味覚が揃いました。')).toBeTruthy();
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
   expect(await phonePush.register()).toBeNull();
+});
+
+test("the phone's service asks from the switch, runs the task while it is on, and fetches on arrival", async () => {
+  Object.assign(push, phonePush, { onOpen: localPush.onOpen });
+  await launch('/more');
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  await turnNotifications(true);
+  const [channelAt] = Notifications.setNotificationChannelAsync.mock.invocationCallOrder;
+  expect(channelAt).toBeLessThan(Notifications.requestPermissionsAsync.mock.invocationCallOrder[0]);
+  expect(registerTaskAsync.mock.calls).toEqual([[taskName, { minimumInterval: 60 }]]);
+
+  standIn.answer('GET /news', [fresh]);
+  const [arrive] = Notifications.addNotificationReceivedListener.mock.lastCall;
+  act(() => arrive({ request: { content: { data: { newsId: 'fresh' } } } }));
+  await wait();
+  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
+    content: { title: '新メニュー', data: { newsId: 'fresh' } },
+    trigger: { channelId: Notifications.setNotificationChannelAsync.mock.lastCall[0] },
+  });
+
+  unregisterTaskAsync.mockClear();
+  await turnNotifications(false);
+  expect(unregisterTaskAsync).toHaveBeenCalledWith(taskName);
+});
+
+test('turning notifications off without a signal withdraws the token later, once', async () => {
+  await turnOnNotifications();
+  standIn.fail('*', 'unreachable');
+  await turnNotifications(false);
+  standIn.reset();
+  await relaunch();
+  await relaunch();
+  expect(standIn.requestsTo('PUT /push-token').map(({ body }) => body)).toEqual([{ token: null }]);
 });
 
 test('a notification waits for the clerk screen to close', async () => {
@@ -111,4 +164,15 @@ test('leaving a filled banquet form asks first', async () => {
   await press('Back');
   await press('Discard');
   expect(screen.queryByLabelText('Party size')).toBeNull();
+});
+
+test.each([
+  ['komorebi://app/news/spring', 'komorebi:///news/spring'],
+  ['komorebi:///app/coupons?x=1', 'komorebi:///coupons?x=1'],
+  ['komorebi://app', 'komorebi:///'],
+  ['/app/stamps', '/stamps'],
+  ['komorebi://news/app', 'komorebi://news/app'],
+  ['komorebi://apple', 'komorebi://apple'],
+])('the link %s opens %s', (path, opened) => {
+  expect(redirectSystemPath({ path })).toBe(opened);
 });
