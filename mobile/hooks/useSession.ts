@@ -5,9 +5,10 @@ import { drafts } from '@/services/drafts';
 import { dropPersonalResources } from '@/services/queryCache';
 import { sendRevocations } from '@/services/revocations';
 import { secureStorage } from '@/services/secureStorage';
+import { useDeletionStore } from '@/stores/deletionStore';
 import { useDisplayStore } from '@/stores/displayStore';
 import { clearStores } from '@/stores/persistedStore';
-import { useDeletionStore, useSessionStore } from '@/stores/sessionStore';
+import { useSessionStore } from '@/stores/sessionStore';
 import { useLastSync } from './useOffline';
 
 const TOKEN_KEY = 'session.token';

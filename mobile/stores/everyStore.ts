@@ -2,6 +2,7 @@
 // what the phone holds. So the launch loads them all from here.
 import './benefitChangeStore';
 import './bookmarkStore';
+import './deletionStore';
 import './deviceStore';
 import './myStoreStore';
 import './notificationStore';

@@ -1,5 +1,4 @@
 import { create } from 'zustand';
-import { persistedStore } from './persistedStore';
 
 interface SessionState {
   token: string | null;
@@ -10,6 +9,3 @@ interface SessionState {
 }
 
 export const useSessionStore = create<SessionState>(() => ({ token: null, refused: false, deleted: false }));
-
-/** While a deletion is unanswered, a 401 is its confirmation. */
-export const useDeletionStore = persistedStore('deletion', 'member', { unanswered: false });
