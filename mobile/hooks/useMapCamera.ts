@@ -24,7 +24,8 @@ export function useMapCamera({ mapped, origin, question, field }: StoreFinder): 
   // The sheet hides the map while the diner types, and clustering at each keystroke would be felt.
   const live = useMemo(() => ({ mapped, origin, question }), [mapped, origin, question]);
   const scene = useLatched(live, field.composing || live);
-  const home = useLatched(frameOf(scene.mapped, scene.origin), scene.question);
+  const fitting = useMemo(() => frameOf(scene.mapped, scene.origin), [scene]);
+  const home = useLatched(fitting, scene.question);
 
   const [detour, setDetour] = useState<{ home: Frame; frame: Frame; selectedId?: string }>();
   const { frame, selectedId } = detour?.home === home ? detour : { frame: home, selectedId: undefined };

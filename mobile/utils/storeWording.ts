@@ -78,8 +78,8 @@ export function spanText({ start, end }: MinuteSpan, t: TFunction): string {
   return t(end > MINUTES_PER_DAY ? 'stores.spanOvernight' : 'stores.span', { open: clockTime(start), close });
 }
 
-/** A query cut to a length that a sentence can quote. */
-export function shortened(query: string): string {
-  const letters = Array.from(query.slice(0, 2 * QUOTED_LETTERS + 1));
-  return letters.length > QUOTED_LETTERS ? `${letters.slice(0, QUOTED_LETTERS).join('')}…` : query;
+/** A text cut to a length that a sentence or a map can hold. */
+export function shortened(text: string, most = QUOTED_LETTERS): string {
+  const letters = Array.from(text.slice(0, 2 * most + 1));
+  return letters.length > most ? `${letters.slice(0, most).join('')}…` : text;
 }

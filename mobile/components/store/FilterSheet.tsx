@@ -33,7 +33,7 @@ export function FilterSheet({ finder, onClose }: { finder: StoreFinder; onClose:
 }
 
 const styles = StyleSheet.create({
-  wrapping: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  wrapping: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   actions: { rowGap: spacing.sm },
   reset: { flexGrow: 1 },
   show: { flexGrow: 4, maxWidth: '100%' },

@@ -43,14 +43,24 @@ export function ListSheet({ stop, heights, top, heading, onStop, children }: Pro
   const sheet = useRef<BottomSheet>(null);
   const { peek, half, full } = heights;
   const snapPoints = useMemo(() => [peek, half, full], [peek, half, full]);
-  useEffect(() => sheet.current?.snapToIndex(STOPS.indexOf(stop)), [stop, snapPoints]);
+  const arrived = useRef<Stop>(null);
+  useEffect(() => {
+    // Sending the sheet to where a finger has brought it would fight the rest of the drag.
+    if (arrived.current !== stop) sheet.current?.snapToIndex(STOPS.indexOf(stop));
+    arrived.current = null;
+  }, [stop, snapPoints]);
 
   // The sheet's own onChange is silent when it is dragged all the way to a stop, with nothing left to animate.
   const index = useSharedValue(-1);
+  const arrive = (reached: Stop): void => {
+    if (reached === stop) return;
+    arrived.current = reached;
+    onStop(reached);
+  };
   useAnimatedReaction(
     () => STOPS[index.get()],
     (reached, before) => {
-      if (reached && before !== null && reached !== before) scheduleOnRN(onStop, reached);
+      if (reached && before !== null && reached !== before) scheduleOnRN(arrive, reached);
     },
   );
 

@@ -86,9 +86,7 @@ export function MapFinder({ stores }: { stores: readonly Store[] }): ReactElemen
               heights={heights}
               top={sheetTop}
               heading={<ResultsHeading finder={finder} />}
-              onStop={(next) => {
-                if (next !== stop) rest(next);
-              }}
+              onStop={rest}
             >
               <StoreList
                 finder={finder}

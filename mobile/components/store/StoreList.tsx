@@ -3,6 +3,7 @@ import type { Listing } from '@restaurant-coupon/core/stores/nearby';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { Platform, View } from 'react-native';
+import { useStableHandler } from '@/hooks/useStableHandler';
 import type { StoreFinder } from '@/hooks/useStoreFinder';
 import { LocationBanner } from './LocationBanner';
 import { NoStores } from './NoStores';
@@ -25,7 +26,10 @@ const NEVER_ANCHOR = { disabled: true };
 const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 export function StoreList(props: Props): ReactElement {
-  const { finder, selected, hiddenHeight = 0, renderScrollComponent, onOpen, onShowOnMap } = props;
+  const { finder, selected, hiddenHeight = 0, renderScrollComponent } = props;
+  // So that a keystroke, or a move of the sheet, redraws only the rows that change.
+  const onOpen = useStableHandler(props.onOpen);
+  const showOnMap = useStableHandler(props.onShowOnMap);
   const list = useRef<FlashListRef<Listing>>(null);
   const { results, now, question, lookup } = finder;
   const { query, composing } = finder.field;
@@ -46,7 +50,7 @@ export function StoreList(props: Props): ReactElement {
       now={now}
       selected={listing === selected}
       onOpen={onOpen}
-      onShowOnMap={onShowOnMap}
+      onShowOnMap={props.onShowOnMap && showOnMap}
     />
   );
 

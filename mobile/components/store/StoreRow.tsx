@@ -1,7 +1,7 @@
 import type { Store } from '@restaurant-coupon/core/contract/catalog';
 import type { Listing } from '@restaurant-coupon/core/stores/nearby';
 import type { Instant } from '@restaurant-coupon/core/time/japanTime';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
@@ -28,7 +28,7 @@ interface Props {
   onShowOnMap: ((store: Store) => void) | undefined;
 }
 
-export function StoreRow({
+export const StoreRow = memo(function StoreRow({
   listing: { store, km },
   now,
   selected,
@@ -70,7 +70,7 @@ export function StoreRow({
         )}
         <Touchable onPress={() => onOpen(store)} style={styles.words}>
           <View style={styles.name}>
-            <Text variant="bodyStrong" style={styles.shrinking}>
+            <Text variant="bodyStrong" numberOfLines={2} style={styles.shrinking}>
               {store.name}
             </Text>
             {mine && <Badge label={t('coupons.myStore')} tone="brand" />}
@@ -111,7 +111,7 @@ export function StoreRow({
       )}
     </View>
   );
-}
+});
 
 const TILE_WIDTH = 76;
 
@@ -136,7 +136,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     paddingRight: spacing.xxxl,
   },
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, maxWidth: '100%' },
   facts: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
   address: { flex: 1 },
   star: { position: 'absolute', right: spacing.xs, top: 2 },

@@ -8,6 +8,8 @@ import { spacing } from '@/constants/layout';
 import { useOpenStatus } from '@/hooks/useOpenStatus';
 import { OpenState } from './OpenState';
 
+const LONG_NAME = 20;
+
 function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement | null {
   if (text === '') return null;
   return (
@@ -31,7 +33,12 @@ export function StoreSummary({ store, now }: { store: Store; now: Instant }): Re
             {store.kana}
           </Text>
         )}
-        <Text role="heading" aria-level={2} variant="hero" selectable>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={store.name.length > LONG_NAME ? 'heading' : 'hero'}
+          selectable
+        >
           {store.name}
         </Text>
         <OpenState status={useOpenStatus(store, now)} large />

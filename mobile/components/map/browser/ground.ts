@@ -49,6 +49,7 @@ export function createMap(element: HTMLElement, interactive: boolean): L.Map {
   // Empty tiles, ruled by the style sheet, show the ground moving where there is nothing else to see.
   L.gridLayer({ className: 'rules', tileSize: 128, pane: 'overlayPane', minZoom: 12.5 }).addTo(map);
   if (interactive) L.control.scale({ imperial: false, maxWidth: 80 }).addTo(map);
+  map.on('zoomstart zoomend', ({ type }) => element.classList.toggle('zooming', type === 'zoomstart'));
   return map.on('zoomend viewreset', () => {
     const sea = (SEA_FADES.until - map.getZoom()) / (SEA_FADES.until - SEA_FADES.from);
     element.style.setProperty('--sea-share', `${Math.min(1, Math.max(0, sea)) * 100}%`);

@@ -117,11 +117,14 @@
   text-align: center;
 }
 
+.store-map .zooming .labels {
+  display: none;
+}
+
 .store-map .label span {
   color: var(--soft-ink);
   line-height: 1;
   paint-order: stroke;
-  position: absolute;
   transform: translate(-50%, -50%);
   -webkit-text-stroke: 3px rgb(255 255 255 / 85%);
   white-space: nowrap;
