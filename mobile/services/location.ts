@@ -3,7 +3,7 @@ import { MINUTE, SECOND } from '@restaurant-coupon/core/time/japanTime';
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 
-export type LocationProblem =
+type LocationProblem =
   /** The app may ask again. */
   | 'denied'
   /** Only the system's settings can allow it now. */

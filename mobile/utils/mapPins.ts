@@ -11,7 +11,7 @@ export interface StorePin {
   selected: boolean;
 }
 
-export interface ClusterPin {
+interface ClusterPin {
   kind: 'cluster';
   key: string;
   point: Point;

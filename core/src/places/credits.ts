@@ -1,6 +1,6 @@
 import type { Bilingual } from '../text/language';
 
-export interface DataCredit {
+interface DataCredit {
   text: Bilingual;
   url: string;
 }

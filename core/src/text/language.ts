@@ -1,4 +1,4 @@
-export const LANGUAGES = ['ja', 'en'] as const;
+const LANGUAGES = ['ja', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 export type Bilingual<T = string> = Record<Language, T>;
 

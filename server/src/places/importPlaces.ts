@@ -11,7 +11,7 @@ import { decodePlaces, encodePlaces, readEncodedPlaces, writeEncodedPlaces } fro
 type Optional = 'kana' | 'romaji' | 'municipality' | 'code' | 'weight';
 
 /** A checked row of a places file. Its prefecture must be one that `prefectureNamed` knows. */
-export type PlaceRow = Omit<ImportedPlace, Optional> & Partial<Pick<ImportedPlace, Optional>>;
+type PlaceRow = Omit<ImportedPlace, Optional> & Partial<Pick<ImportedPlace, Optional>>;
 
 interface Plan {
   changes: Changes;

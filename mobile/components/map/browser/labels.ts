@@ -45,7 +45,7 @@ const STYLES = {
   town: { size: 12, room: 7, spots: aroundPlace },
   station: {
     size: 11,
-    room: 4,
+    room: 7,
     spots: (half) => [
       [0, 14],
       [0, -14],

@@ -4,7 +4,7 @@ import { append } from '../groups';
 import type { Mention } from './mentions';
 import { isLatin, type Query } from './query';
 
-export interface Candidate {
+interface Candidate {
   mention: Mention;
   /** With the places that contain it or lie beside it, it explains the whole query. */
   complete: boolean;

@@ -6,7 +6,7 @@ import { PER_STORE } from '../prominence';
 import type { Mention } from './mentions';
 import { isLatin } from './query';
 
-export interface Ranked {
+interface Ranked {
   entry: Entry;
   likely: boolean;
 }
