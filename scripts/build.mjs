@@ -1,23 +1,20 @@
 // Builds the program and the browser app into dist/. The app is skipped when its sources are unchanged.
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
-import { exportApp } from './expo.mjs';
+import { exportForBrowser } from './expo.mjs';
 
 const APP = 'dist/app';
 const APP_STAMP = '.cache/app-sources';
 const NOT_SOURCE = /^(node_modules|__tests__|testing|\.expo|ios|android|.*\.tsbuildinfo)$/;
 
-function filesIn(folder, skipped = /^$/) {
+function sourcesIn(folder) {
   return readdirSync(folder, { withFileTypes: true })
-    .filter(({ name }) => !skipped.test(name))
+    .filter(({ name }) => !NOT_SOURCE.test(name))
     .flatMap((entry) => {
       const path = join(folder, entry.name);
-      return entry.isDirectory() ? filesIn(path, skipped) : path;
+      return entry.isDirectory() ? sourcesIn(path) : path;
     });
 }
 
@@ -39,18 +36,8 @@ async function buildProgram() {
   });
 }
 
-async function compress(file) {
-  const bytes = readFileSync(file);
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
-  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
-  await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
-}
-
 async function buildApp() {
-  const sources = [
-    ...['mobile', 'core/src', 'scripts'].flatMap((folder) => filesIn(folder, NOT_SOURCE)),
-    'package-lock.json',
-  ];
+  const sources = [...['mobile', 'core/src', 'scripts'].flatMap(sourcesIn), 'package-lock.json'];
   const hash = createHash('sha256');
   for (const file of sources) hash.update(file).update(readFileSync(file));
   const stamp = hash.digest('hex');
@@ -58,14 +45,7 @@ async function buildApp() {
     return;
 
   rmSync(APP_STAMP, { force: true });
-  // The program serves this build, so it talks to the page's own origin whatever a phone build is set to.
-  const env = { WEB_BASE_PATH: '/app', EXPO_PUBLIC_API_URL: '', EXPO_NO_DOTENV: '1' };
-  exportApp({ platforms: ['web'], outputDir: APP, env });
-  await Promise.all(
-    filesIn(APP)
-      .filter((file) => /\.(js|css|ttf)$/.test(file))
-      .map(compress),
-  );
+  await exportForBrowser('mobile', APP);
   mkdirSync('.cache', { recursive: true });
   writeFileSync(APP_STAMP, stamp);
 }
