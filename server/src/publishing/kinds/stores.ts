@@ -49,7 +49,11 @@ function hoursOf(values: Values<typeof columns>, before: OpeningSpan[]): Opening
     (spans, weekday) => writeDayHours(spans) === writeDayHours(daysBefore[weekday] ?? []),
   );
   if (unchanged) return before;
-  return days.flatMap((spans, weekday) => spans.map(({ open, close }) => ({ weekday, open, close })));
+  const hours: OpeningSpan[] = [];
+  days.forEach((spans, weekday) => {
+    for (const { open, close } of spans) hours.push({ weekday, open, close });
+  });
+  return hours;
 }
 
 export const stores = listPublisher({

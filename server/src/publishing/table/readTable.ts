@@ -27,7 +27,7 @@ const HEADING_ROWS = 30;
 
 /** Without the invisible characters that copying and pasting leaves at the edges. */
 function tidy(text: string): string {
-  if (!/[\p{Cf}\p{M}\r\u00a0]/u.test(text)) return text.trim();
+  if (!/[\r\u00a0\u200b-\u2060\ufeff]|[\u0300-\u036f\u3099\u309a]/.test(text)) return text.trim();
   const composed = text.replace(/.[\u0300-\u036f\u3099\u309a]/gu, (letter) => letter.normalize('NFC'));
   return composed
     .replace(/\r\n?/g, '\n')
