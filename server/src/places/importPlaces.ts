@@ -73,14 +73,14 @@ function plan(stored: Map<string, string>, given: Map<string, ImportedPlace[]>, 
   return { changes, writes };
 }
 
-/** Adds and updates places, all or none. An empty list withdraws nothing, even with `replace`. */
+/** Adds and updates places, all or none. */
 export async function importPlaces(
   { db, catalog }: ServerContext,
   rows: readonly PlaceRow[],
   { replace = false, dryRun = false }: PublishOptions = {},
 ): Promise<Changes> {
   const given = byPrefecture(rows);
-  const planFor = (stored: Map<string, string>): Plan => plan(stored, given, replace && rows.length > 0);
+  const planFor = (stored: Map<string, string>): Plan => plan(stored, given, replace);
   // Planned before the write lock is taken, since on SQLite that lock stalls a running server.
   const seen = await readEncodedPlaces(db);
   const planned = planFor(seen);

@@ -34,7 +34,14 @@ describe('importPlaces', () => {
     expect(await readPlaces(context.db)).toEqual([moved]);
   });
 
-  it('writes nothing on a dry run, for an empty list, or when a row is bad', async () => {
+  it('withdraws every place when replaced by none', async () => {
+    const context = await testContext();
+    await importPlaces(context, [shibuya, umeda]);
+    await importPlaces(context, [], { replace: true });
+    expect(await readPlaces(context.db)).toEqual([]);
+  });
+
+  it('writes nothing on a dry run, or when a row is bad', async () => {
     const context = await testContext();
     await importPlaces(context, [shibuya]);
     expect(await importPlaces(context, [umeda], { replace: true, dryRun: true })).toEqual({
@@ -42,7 +49,6 @@ describe('importPlaces', () => {
       changed: [],
       withdrawn: ['東京都 渋谷 (station)'],
     });
-    expect(await importPlaces(context, [], { replace: true })).toEqual(NO_CHANGES);
     await expect(importPlaces(context, [umeda, aPlace({ prefecture: '武蔵国' })])).rejects.toThrow(
       '"渋谷" is in "武蔵国", which is not a prefecture.',
     );
