@@ -55,6 +55,7 @@ const TOURS: Record<string, (tour: Tour) => Promise<void>> = {
     await loseSignal(tour.page);
     await tour.press('Cancel', 'Send request');
     await tour.check(UNREACHABLE);
+    await expect(tour.page.getByRole('alert')).toBeInViewport();
     await regainSignal(tour.page);
     await tour.press('Retry');
     await tour.check('Request sent');
@@ -63,15 +64,16 @@ const TOURS: Record<string, (tour: Tour) => Promise<void>> = {
     await tour.visit('lottery', 'One free draw a day');
     await tour.press('Draw');
     await tour.check('You won!');
-    await tour.page.route(/\d\/lottery$/, async (route) => {
-      const response = await route.fetch();
-      await route.fulfill({ response, json: { ...(await response.json()), won: false, prize: undefined } });
-    });
+    await tour.amend('/lottery', (draw) => ({ ...draw, won: false, prize: undefined }));
     await tour.visit('lottery', 'Not this time');
     await loseSignal(tour.page);
     await tour.visit('lottery', UNREACHABLE);
   },
-  '(tabs)/news': (tour) => tour.visit('news', '北海道'),
+  async '(tabs)/news'(tour) {
+    await tour.visit('news', '北海道');
+    await tour.amend('/news', () => []);
+    await tour.visit('news', 'No news yet');
+  },
   async 'news/[id]'(tour) {
     await tour.visit('news/fair', 'Read more');
     await tour.visit('news/gone', 'This news is no longer available');
@@ -96,6 +98,8 @@ const TOURS: Record<string, (tour: Tour) => Promise<void>> = {
     await tour.check('Time left');
     await tour.press('Cancel this code');
     await tour.check('The code was cancelled');
+    await tour.amend('/stamps', (card) => ({ ...card, bonusShareable: 0 }));
+    await tour.visit('stamps/share', 'No bonus stamps to share');
   },
   async 'stamps/receive'(tour) {
     const { code } = await tour.post('/share', await tour.newMember(BILL), { count: 2 });
@@ -132,6 +136,9 @@ const TOURS: Record<string, (tour: Tour) => Promise<void>> = {
   '(auth)/reset-password': (tour) => tour.visit('reset-password', 'New password'),
   async '(tabs)/more'(tour) {
     await tour.visit('more', 'Sign up');
+    await tour.page.evaluate(`Notification.requestPermission = async () => 'denied'`);
+    await tour.page.getByRole('switch').click();
+    await tour.check('Allow notifications in settings');
     await tour.signIn();
     await tour.visit('more', 'WWW');
     await tour.press('Sign out');
@@ -154,7 +161,11 @@ const TOURS: Record<string, (tour: Tour) => Promise<void>> = {
     await tour.press('Retry');
     await tour.check('Your account has been deleted');
   },
-  'wallpapers/index': (tour) => tour.visit('wallpapers', '北海道'),
+  async 'wallpapers/index'(tour) {
+    await tour.visit('wallpapers', '北海道');
+    await tour.amend('/wallpapers', () => []);
+    await tour.visit('wallpapers', 'No wallpapers yet');
+  },
   async 'wallpapers/[id]'(tour) {
     await tour.open('wallpapers/w0');
     await tour.press('Save');

@@ -42,6 +42,14 @@ export class Tour {
     await this.page.addInitScript((items) => void Object.assign(localStorage, items), storage);
   }
 
+  /** Changes the server's reply to a read, for a state that the shared chain is not in. */
+  async amend(path: string, change: (body: object) => object) {
+    await this.page.route(this.chain.url + path, async (route) => {
+      const response = await route.fetch({ headers: { ...route.request().headers(), 'if-none-match': '' } });
+      await route.fulfill({ response, json: change(await response.json()) });
+    });
+  }
+
   async open(path: string) {
     await this.page.goto(`${this.chain.url}/app/${path}`);
   }

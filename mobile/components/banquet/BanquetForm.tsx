@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useBanquetForm } from '@/hooks/useBanquetForm';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useToday } from '@/hooks/useNow';
 import { BanquetSent } from './BanquetSent';
 import { TimeField } from './TimeField';
@@ -17,13 +18,25 @@ import { TimeField } from './TimeField';
 export function BanquetForm({ store }: { store: Store }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const typing = useKeyboardOpen();
   const { form, write, unsaved, dropDraft } = useBanquetForm(store, today);
   const { control, formState, setFocus, submit } = form;
   const dates = banquetDates(today);
 
   if (write.result) return <BanquetSent store={store} request={write.result} />;
+  // Fixed at the bottom, where a failure is always seen, unless a keyboard needs the room.
+  const actions = (
+    <>
+      {Object.keys(formState.errors).length > 0 && !write.failure && (
+        <Text variant="small" color="danger" centered>
+          {t('banquet.check')}
+        </Text>
+      )}
+      <SubmitButton label={t('banquet.send')} write={write} onPress={submit} />
+    </>
+  );
   return (
-    <Screen title={t('banquet.title')}>
+    <Screen title={t('banquet.title')} footer={!typing && actions}>
       <Text variant="title">{store.name}</Text>
       <Text color="textSecondary">{t('banquet.intro')}</Text>
       {store.holidayNote !== '' && <Notice text={store.holidayNote} />}
@@ -53,12 +66,7 @@ export function BanquetForm({ store }: { store: Store }): ReactElement {
         onNext={() => setFocus('note')}
       />
       <TextField control={control} name="note" label={t('banquet.note')} multiline />
-      {Object.keys(formState.errors).length > 0 && !write.failure && (
-        <Text variant="small" color="danger" centered>
-          {t('banquet.check')}
-        </Text>
-      )}
-      <SubmitButton label={t('banquet.send')} write={write} onPress={submit} />
+      {typing && actions}
       <DiscardGuard unsaved={unsaved} onDiscard={dropDraft} />
     </Screen>
   );

@@ -23,7 +23,7 @@ export function TimeField({ control, hours }: Props): ReactElement {
   if (date === '') return <Field label={label} hint={t('banquet.dateFirst')} />;
   const choices = [...timeChoices(hours, date, t)];
   return (
-    <Field label={label} error={fieldState.error?.message}>
+    <Field label={label} error={choices.length > 0 ? fieldState.error?.message : undefined}>
       {choices.length > 0 ? (
         <View role="radiogroup" aria-label={label} style={styles.times}>
           {choices.map(([time, words]) => (

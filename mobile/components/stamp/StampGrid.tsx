@@ -24,7 +24,7 @@ export function StampGrid({ total, stages }: { total: number; stages: Stage[] })
           <View key={number} style={styles.cell}>
             <View style={[styles.slot, unlocks && styles.unlocking, stamped && styles.stamped]}>
               {stamped || unlocks ? (
-                <Icon name={unlocks ? 'gift' : 'restaurant'} size="lg" color={stamped ? 'inverse' : 'star'} />
+                <Icon name={unlocks ? 'gift' : 'star'} size="lg" color={stamped ? 'inverse' : 'star'} />
               ) : (
                 <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.2}>
                   {number}

@@ -1,9 +1,9 @@
 import { registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import * as Notifications from 'expo-notifications';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { defineTask } from 'expo-task-manager';
-import { Linking } from 'react-native';
+import { DeviceEventEmitter, Linking, ScrollView } from 'react-native';
 import { redirectSystemPath } from '@/app/+native-intent';
 import '@/services/newsTask';
 import { launch, press, relaunch, wait } from '@/testing/app';
@@ -156,6 +156,16 @@ test('a wallpaper is saved only with photo access', async () => {
   expect(Asset.create).toHaveBeenCalledWith('file:///sakura.jpg');
 });
 
+test("the banquet form's button gives its place to the keyboard, and scrolls with the fields", async () => {
+  await launch(`/banquet/${aStore().id}`);
+  const scrolling = () => within(screen.UNSAFE_getAllByType(ScrollView).at(-1)).queryByText('Send request');
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 300, height: 268 } }));
+  expect(scrolling()).toBeVisible();
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(scrolling()).toBeNull();
+  expect(screen.getByText('Send request')).toBeVisible();
+});
+
 test('leaving a filled banquet form asks first', async () => {
   await launch(`/banquet/${aStore().id}`);
   fireEvent.changeText(screen.getByLabelText('Name'), '山田');
@@ -175,4 +185,9 @@ test.each([
   ['komorebi://apple', 'komorebi://apple'],
 ])('the link %s opens %s', (path, opened) => {
   expect(redirectSystemPath({ path })).toBe(opened);
+});
+
+test('a plain launch starts at the coupons, and a launch by a link at its page', () => {
+  expect(redirectSystemPath({ path: 'komorebi:///', initial: true })).toBe('/coupons');
+  expect(redirectSystemPath({ path: 'komorebi://app/more', initial: true })).toBe('komorebi:///more');
 });
