@@ -147,9 +147,13 @@ const TOURS: Record<string, (tour: Tour) => Promise<void>> = {
   async profile(tour) {
     await tour.signIn();
     await tour.visit('profile', '@example.com');
+    await tour.fill({ Nickname: ' ' });
+    await tour.press('Save');
+    await tour.check('Enter a nickname');
     await tour.fill({ Nickname: 'はな' });
     await tour.press('Save');
-    await tour.check('Saved');
+    await expect(tour.page.getByText('Saved', { exact: true })).toBeVisible();
+    await tour.visit('more', 'はな');
   },
   async 'delete-account'(tour) {
     await tour.signIn();
@@ -200,5 +204,6 @@ for (const [route, walk] of Object.entries(TOURS)) {
   test(`${route} is accessible and fits a small screen`, async ({ page }) => {
     await page.route('https://example.com/**', (picture) => picture.abort());
     await walk(new Tour(page, chain, tillKey));
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
   });
 }
