@@ -1,7 +1,7 @@
 // Builds the program and the browser app into dist/. The app is skipped when its sources are unchanged.
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { build } from 'esbuild';
 import { exportForBrowser } from './expo.mjs';
 
@@ -18,10 +18,19 @@ function sourcesIn(folder) {
     });
 }
 
+function licencesOf(bundledFiles) {
+  const libraries = new Set(
+    bundledFiles.flatMap((file) => /^.*node_modules\/(@[^/]+\/)?[^/]+/.exec(file)?.[0] ?? []),
+  );
+  return [...libraries]
+    .map((folder) => `${basename(folder)}\n\n${readFileSync(join(folder, 'LICENSE'), 'utf8')}`)
+    .join('\n\n');
+}
+
 async function buildProgram() {
   mkdirSync('dist', { recursive: true });
   for (const name of readdirSync('dist')) if (name.endsWith('.js')) rmSync(join('dist', name));
-  await build({
+  const { metafile } = await build({
     entryPoints: { cli: 'server/src/cli/main.ts' },
     outdir: 'dist',
     // Each command loads only its own code.
@@ -31,9 +40,16 @@ async function buildProgram() {
     format: 'esm',
     target: 'node20',
     charset: 'utf8',
+    // A bundled CommonJS library asks for Node's own modules this way.
+    banner: {
+      js: "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);",
+    },
+    // The server workspace's libraries are bundled, since loading their many files doubles a command's time.
     external: Object.keys(JSON.parse(readFileSync('package.json', 'utf8')).dependencies),
     logLevel: 'warning',
+    metafile: true,
   });
+  writeFileSync('dist/LICENSES.txt', licencesOf(Object.keys(metafile.inputs)));
 }
 
 async function buildApp() {
