@@ -20,7 +20,11 @@ const clerk = (page: Page) => page.getByTestId('clerk-screen');
 /** Opens the list and waits until the phone has stored the server's reply and its time. */
 async function launchAt(page: Page, chain: Chain, instant: string) {
   await chain.setTime(instant);
-  await page.goto(`${chain.url}/app/`, { waitUntil: 'networkidle' });
+  await page.goto(`${chain.url}/app/`);
+  await page.waitForFunction(
+    (time) => JSON.parse(localStorage['state.device.sync'] ?? '{}').state?.lastSyncAt > time - 10_000,
+    Date.parse(instant),
+  );
   await expect(card(page, 'soba')).toBeVisible();
 }
 
@@ -120,7 +124,7 @@ test.describe('after a sync', () => {
 
   test('the coupons outlast offline launches three days apart', async ({ page }) => {
     await loseSignal(page);
-    await page.reload({ waitUntil: 'networkidle' });
+    await page.reload();
     await expect(seen(page, OFFLINE)).toBeVisible();
     await page.clock.install({ time: Date.now() + 3 * DAY });
     await page.reload();
@@ -135,7 +139,7 @@ test.describe('after a sync', () => {
       ({ pathname }) => !pathname.startsWith('/app'),
       (route) => route.fulfill({ contentType: 'text/html', body: '<h1>Sign in to Wi-Fi</h1>' }),
     );
-    await page.reload({ waitUntil: 'networkidle' });
+    await page.reload();
     await expect(seen(page, OFFLINE)).toBeVisible();
     await expect(cards(page)).toHaveCount(3);
     await loseSignal(page);
