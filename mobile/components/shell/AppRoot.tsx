@@ -7,13 +7,14 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { colors } from '@/constants/colors';
 import { MAX_PAGE_WIDTH } from '@/constants/layout';
 import { API_URL } from '@/constants/server';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useLaunch } from '@/hooks/useLaunch';
 import { queryClient } from '@/services/queryCache';
-import { AfterFirstFrame } from './AfterFirstFrame';
 import { BackgroundWork } from './BackgroundWork';
 
 export function AppRoot({ children }: { children: ReactNode }): ReactElement | null {
   const ready = useLaunch();
+  const drawn = useAfterFrame(ready);
   if (!ready) return null;
   if (!API_URL) return <NoServerScreen />;
   return (
@@ -21,11 +22,9 @@ export function AppRoot({ children }: { children: ReactNode }): ReactElement | n
       <StatusBar style="dark" />
       <View style={styles.column}>
         {children}
-        <AfterFirstFrame>
-          <ToastHost />
-          <BackgroundWork />
-        </AfterFirstFrame>
+        {drawn && <ToastHost />}
       </View>
+      {drawn && <BackgroundWork />}
     </QueryClientProvider>
   );
 }

@@ -1,26 +1,30 @@
-import { type ComponentType, lazy, type ReactElement, Suspense, useEffect } from 'react';
-import { RowsSkeleton } from '@/components/skeletons/RowsSkeleton';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { type ComponentType, createElement, type ReactElement } from 'react';
+import { Pending } from '@/components/ui/Pending';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
+import { useCoupons } from '@/hooks/useCatalog';
 import type * as screens from './heavyScreens';
 
-const AFTER_FIRST_PAINT_MS = 500;
-
-const load = (): Promise<typeof screens> => import('./heavyScreens');
+// Not React.lazy, which holds a skeleton for 300 ms even when the code is here, and never retries.
+const code = queryOptions({
+  queryKey: ['screens'],
+  queryFn: () => import('./heavyScreens'),
+  staleTime: Infinity,
+  structuralSharing: false,
+});
 
 export function heavyScreen(name: keyof typeof screens): ComponentType {
-  const Screen = lazy(async () => ({ default: (await load())[name] }));
   return function HeavyScreen(): ReactElement {
-    return (
-      <Suspense fallback={<RowsSkeleton />}>
-        <Screen />
-      </Suspense>
-    );
+    const { data, errorUpdateCount, isFetching, refetch } = useQuery(code);
+    if (data) return createElement(data[name]);
+    const refresh = (): Promise<void> => refetch().then(() => undefined);
+    return <Pending source={{ failed: errorUpdateCount > 0, fetching: isFetching, refresh }} />;
   };
 }
 
-/** Fetches the screens while there is a signal. If that fails, opening one tries again. */
+/** Fetches the screens while there is a signal, once they no longer compete with the coupons for it. */
 export function useHeavyScreensAhead(): void {
-  useEffect(() => {
-    const timer = setTimeout(() => void load().catch(() => undefined), AFTER_FIRST_PAINT_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const { data, fetching } = useCoupons();
+  const listed = useAfterFrame(data !== undefined && !fetching);
+  useQuery({ ...code, enabled: listed, notifyOnChangeProps: [] });
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
 import { screen } from 'expo-router/testing-library';
 import { launch, press, relaunch, setAppState, timeIs, wait } from '@/testing/app';
 import { aBenefit, aStore, COUPONS } from '@/testing/fixtures';
@@ -38,6 +39,22 @@ it('skips one bad row, and sends no token or device id for public lists', async 
   expect(Object.keys(standIn.requestsTo('GET /coupons')[0].headers).join()).not.toMatch(
     /authorization|device/i,
   );
+});
+
+it('stores the thumbnails of coupons that were never scrolled to', async () => {
+  const prefetch = jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
+  const coupons = Array.from({ length: 70 }, (_, index) => ({
+    ...COUPONS[0],
+    id: `c${index}`,
+    thumbnailUrl: `/pictures/${index}.webp`,
+  }));
+  standIn.answer('GET /coupons', coupons);
+  await launch();
+  await wait();
+  expect(cardIds()).not.toContain('c59');
+  expect(prefetch.mock.calls).toEqual([
+    [coupons.slice(0, 60).map(({ thumbnailUrl }) => `https://api.test${thumbnailUrl}`), 'disk'],
+  ]);
 });
 
 it('drops a bookmark when its coupon is withdrawn', async () => {
