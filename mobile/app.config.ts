@@ -85,6 +85,7 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: chain.colors.primary }],
     ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/icon.png', imageWidth: 96, backgroundColor: '#FFFFFF' }],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],
   ],
 };
