@@ -9,7 +9,8 @@ import { BothLanguages, ClerkText } from './ClerkText';
 import { TillCode } from './TillCode';
 
 const SHORT_SCREEN = 700;
-const LONG_NAME = 24;
+/** The characters that fit on one line at the largest size. */
+const SHORT_NAME = 13;
 
 /** What the clerk needs to ring the coupon up: code, product, both prices and deadline. */
 export function Ticket({ offer }: { offer: Offer }): ReactElement {
@@ -17,6 +18,7 @@ export function Ticket({ offer }: { offer: Offer }): ReactElement {
   const short = useWindowDimensions().height < SHORT_SCREEN;
   const used = usedAt(offer);
   const product = coupon.productName || coupon.title;
+  const productSize = product.length > SHORT_NAME ? 'title' : 'hero';
   return (
     <View style={styles.ticket}>
       {used !== undefined && (
@@ -31,7 +33,7 @@ export function Ticket({ offer }: { offer: Offer }): ReactElement {
       {coupon.tillCode !== undefined && <TillCode code={coupon.tillCode} />}
       <View style={[styles.body, short && styles.shortBody]}>
         {benefit && <BothLanguages variant="label" words={(t) => t(`coupons.kind_${benefit.kind}`)} />}
-        <ClerkText role="heading" variant={short || product.length > LONG_NAME ? 'heading' : 'hero'}>
+        <ClerkText role="heading" variant={short ? 'heading' : productSize}>
           {product}
         </ClerkText>
         {benefit && benefit.dessertOptions.length > 0 && (

@@ -15,6 +15,7 @@ import { GUTTER, spacing } from '@/constants/layout';
 import { typography } from '@/constants/typography';
 import { useStores } from '@/hooks/useCatalog';
 import { setMyStore, useMyStore } from '@/hooks/useMyStore';
+import { useStarredIds } from '@/hooks/useStars';
 import { goBack } from '@/utils/navigation';
 
 function choose(store: Store | null): void {
@@ -27,8 +28,17 @@ export function MyStorePicker(): ReactElement {
   const stores = useStores();
   const myStore = useMyStore();
   const [query, setQuery] = useState('');
-  const listings = useMemo(() => stores.data?.map((store) => ({ store, km: null })) ?? [], [stores.data]);
-  const search = useMemo(() => indexNames(listings), [listings]);
+  const starredIds = useStarredIds();
+  const listings = useMemo(() => {
+    const all = stores.data ?? [];
+    const starredFirst = [
+      ...all.filter(({ id }) => starredIds.has(id)),
+      ...all.filter(({ id }) => !starredIds.has(id)),
+    ];
+    return starredFirst.map((store) => ({ store, km: null }));
+  }, [stores.data, starredIds]);
+  const searching = query.trim() !== '';
+  const search = useMemo(() => (searching ? indexNames(listings) : undefined), [listings, searching]);
   return (
     <Screen
       title={t('coupons.myStore')}
@@ -46,7 +56,7 @@ export function MyStorePicker(): ReactElement {
       />
       <View role="radiogroup" aria-label={t('coupons.myStore')} style={styles.list}>
         <FlashList
-          data={query.trim() ? search(query) : listings}
+          data={search?.(query) ?? listings}
           keyExtractor={({ store }) => store.id}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}

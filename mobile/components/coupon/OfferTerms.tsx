@@ -16,9 +16,12 @@ export function OfferTerms({ coupon }: { coupon: Coupon }): ReactElement {
   return (
     <>
       <Section title={t('coupons.terms')}>
-        <Text variant="small" color="textSecondary">
-          {[coupon.terms, t('coupons.limitReminder')].filter(Boolean).join('\n')}
-        </Text>
+        {coupon.terms !== '' && (
+          <Text variant="small" color="textSecondary">
+            {coupon.terms}
+          </Text>
+        )}
+        <Text variant="small">{t('coupons.limitTerms')}</Text>
       </Section>
       <Section title={t('coupons.excludedStores')}>
         <ExcludedStores ids={coupon.excludedStoreIds} />

@@ -33,7 +33,7 @@ export function TabHeader({ title }: { title: string }): ReactElement {
 export function PageHeader({ title, right }: { title: string; right?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, !right && styles.titleOnly]}>
       <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
       <Text
         role="heading"
@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   tabBar: { gap: spacing.sm, paddingHorizontal: GUTTER },
+  titleOnly: { paddingRight: GUTTER },
   floating: {
     flexDirection: 'row',
     justifyContent: 'space-between',

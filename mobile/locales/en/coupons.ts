@@ -68,6 +68,7 @@ export const coupons: Translation<typeof japanese> = {
   markUsedConfirm: 'Yes, it is used',
   usedAt: 'Used at {{time}}',
   tillCode: 'Till code',
+  limitTerms: '2 per person per visit, counting leaflet coupons and the like.',
   limitReminder: '2 per person per visit',
   thisVisit: 'This visit’s coupons',
   page: 'Coupon {{page}}',

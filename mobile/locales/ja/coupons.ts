@@ -64,6 +64,7 @@ export const coupons = {
   markUsedConfirm: 'はい、使用しました',
   usedAt: '{{time}}に使用済み',
   tillCode: 'クーポン番号',
+  limitTerms: 'チラシなどのクーポンと合わせて、1回のご来店につきお一人様2枚までご利用いただけます。',
   limitReminder: '1回のご来店につきお一人様2枚まで',
   thisVisit: '今回のクーポン',
   page: '{{page}}枚目',
