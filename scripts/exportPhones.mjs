@@ -4,6 +4,6 @@ import { exportApp } from './expo.mjs';
 exportApp({
   platforms: ['ios', 'android'],
   outputDir: '.cache/phones',
-  // Hermes's compiler is not published for Linux on Arm.
-  flags: process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [],
+  // As in a release build, debug tables go into a source map. Hermes's compiler is not published for Linux on Arm.
+  flags: process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : ['--source-maps'],
 });
