@@ -1,10 +1,10 @@
 import type { Offer } from '@restaurant-coupon/core/coupons/offers';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CouponGridSkeleton } from '@/components/skeletons/CouponGridSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
 import { Pending } from '@/components/ui/Pending';
 import { GUTTER, spacing } from '@/constants/layout';
 import { useBookmarkedIds } from '@/hooks/useBookmarks';
@@ -17,8 +17,6 @@ import { type CouponFilter, CouponListHeader } from './CouponListHeader';
 
 /** Below this many points of width, at the diner's text size, two columns no longer fit a price. */
 const TWO_COLUMN_WIDTH = 270;
-/** As on a phone. A browser would draw twice as far ahead before it takes a tap. */
-const DRAW_AHEAD = 250;
 
 export function CouponList(): ReactElement {
   const { t } = useTranslation();
@@ -62,15 +60,12 @@ export function CouponList(): ReactElement {
     );
 
   return (
-    <FlashList
+    <List
       {...pull}
       data={offers}
       numColumns={width / fontScale < TWO_COLUMN_WIDTH ? 1 : 2}
-      drawDistance={DRAW_AHEAD}
       keyExtractor={({ key }) => key}
       renderItem={renderCard}
-      // A prize that arrives at the head of the list should come into view.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListEmptyComponent={

@@ -1,12 +1,12 @@
 import type { Store } from '@restaurant-coupon/core/contract/catalog';
 import { indexNames } from '@restaurant-coupon/core/stores/nameSearch';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { controlStyles } from '@/components/form/Field';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
 import { Pending } from '@/components/ui/Pending';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -55,11 +55,9 @@ export function MyStorePicker(): ReactElement {
         style={[controlStyles.box, styles.input]}
       />
       <View role="radiogroup" aria-label={t('coupons.myStore')} style={styles.list}>
-        <FlashList
+        <List
           data={search?.(query) ?? listings}
           keyExtractor={({ store }) => store.id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item: { store } }) => (
             <Row
               label={store.name}

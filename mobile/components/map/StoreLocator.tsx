@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius } from '@/constants/layout';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { storePin } from '@/utils/mapPins';
 import { MapCanvas } from './MapCanvas';
 
@@ -15,9 +16,10 @@ export function StoreLocator({ store }: { store: Store }): ReactElement {
   const { t } = useTranslation();
   const frame = useMemo(() => ({ center: store, radiusKm: RADIUS_KM }), [store]);
   const pins = useMemo(() => [storePin(store, false)], [store]);
+  const pageDrawn = useAfterFrame(true);
   return (
     <View style={styles.picture}>
-      <MapCanvas label={t('stores.mapOf', { store: store.name })} frame={frame} pins={pins} />
+      {pageDrawn && <MapCanvas label={t('stores.mapOf', { store: store.name })} frame={frame} pins={pins} />}
     </View>
   );
 }

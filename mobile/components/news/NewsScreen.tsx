@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
 import { Pending } from '@/components/ui/Pending';
 import { Screen } from '@/components/ui/Screen';
 import { useNews } from '@/hooks/useCatalog';
@@ -17,12 +17,11 @@ export function NewsScreen(): ReactElement {
   return (
     <Screen tab scroll={!news.data} title={t('news.title')}>
       {news.data ? (
-        <FlashList
+        <List
           {...pull}
           data={news.data}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <NewsRow item={item} />}
-          maintainVisibleContentPosition={{ disabled: true }}
           ListEmptyComponent={
             <EmptyState icon="newspaper-outline" title={t('news.empty')} body={t('news.emptyBody')} />
           }

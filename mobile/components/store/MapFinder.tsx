@@ -7,6 +7,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { RecentreButton } from '@/components/map/RecentreButton';
 import { StoreMap } from '@/components/map/StoreMap';
 import { colors } from '@/constants/colors';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useMapCamera } from '@/hooks/useMapCamera';
 import { useStoreFinder } from '@/hooks/useStoreFinder';
 import { ListSheet, SHEET_HEAD_HEIGHT, type Stop } from './ListSheet';
@@ -35,6 +36,8 @@ export function MapFinder({ stores }: { stores: readonly Store[] }): ReactElemen
   const half = Math.round(Math.min(Math.max(full * HALF_SHARE, LEAST_HALF), full * 0.65));
   const heights = { peek: SHEET_HEAD_HEIGHT, half, full };
   const measured = barHeight > 0 && half > heights.peek;
+  // A map is slow to set up, so the list goes first.
+  const listDrawn = useAfterFrame(measured);
 
   const rest = (next: Stop): void => {
     finder.field.stopComposing();
@@ -62,18 +65,20 @@ export function MapFinder({ stores }: { stores: readonly Store[] }): ReactElemen
         </View>
         {measured && (
           <>
-            <StoreMap
-              camera={camera}
-              origin={finder.origin?.point}
-              user={finder.location.point ?? undefined}
-              covered={{ top: barHeight, bottom: Math.min(heights[stop], half) }}
-              onSelect={(store) => {
-                camera.select(store);
-                rest(store ? 'half' : restingStop);
-              }}
-              onOpen={open}
-              onSearchArea={finder.searchArea}
-            />
+            {listDrawn && (
+              <StoreMap
+                camera={camera}
+                origin={finder.origin?.point}
+                user={finder.location.point ?? undefined}
+                covered={{ top: barHeight, bottom: Math.min(heights[stop], half) }}
+                onSelect={(store) => {
+                  camera.select(store);
+                  rest(store ? 'half' : restingStop);
+                }}
+                onOpen={open}
+                onSearchArea={finder.searchArea}
+              />
+            )}
             <RecentreButton
               sheetTop={sheetTop}
               highest={height - half}

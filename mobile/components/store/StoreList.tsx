@@ -1,8 +1,9 @@
 import type { Store } from '@restaurant-coupon/core/contract/catalog';
 import type { Listing } from '@restaurant-coupon/core/stores/nearby';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { Platform, View } from 'react-native';
+import { List } from '@/components/ui/List';
 import { useStableHandler } from '@/hooks/useStableHandler';
 import type { StoreFinder } from '@/hooks/useStoreFinder';
 import { LocationBanner } from './LocationBanner';
@@ -21,7 +22,6 @@ interface Props extends Pick<FlashListProps<Listing>, 'renderScrollComponent'> {
   onShowOnMap?: (store: Store) => void;
 }
 
-const NEVER_ANCHOR = { disabled: true };
 // In a browser any scroll counts as a drag, and the list scrolls itself at each keystroke.
 const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 
@@ -55,7 +55,7 @@ export function StoreList(props: Props): ReactElement {
   );
 
   return (
-    <FlashList
+    <List
       ref={list}
       data={others}
       keyExtractor={({ store }) => store.id}
@@ -71,8 +71,6 @@ export function StoreList(props: Props): ReactElement {
         </>
       }
       ListFooterComponent={<View style={{ height: hiddenHeight }} />}
-      maintainVisibleContentPosition={NEVER_ANCHOR}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISS_KEYBOARD}
     />
   );
