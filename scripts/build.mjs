@@ -44,7 +44,7 @@ async function buildProgram() {
     banner: {
       js: "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);",
     },
-    // The server workspace's libraries are bundled, since loading their many files doubles a command's time.
+    // The others (Kysely, zod) are bundled, since loading their many files adds 0.2 s to each command.
     external: Object.keys(JSON.parse(readFileSync('package.json', 'utf8')).dependencies),
     logLevel: 'warning',
     metafile: true,

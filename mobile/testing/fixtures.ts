@@ -78,7 +78,7 @@ export const aWallpaper = (change = {}) => ({
   ...change,
 });
 
-export const STAGES = [
+const STAGES = [
   { level: 1, stampsRequired: 10, benefitTitle: 'ドリンク1杯', couponId: 'stage-1' },
   { level: 2, stampsRequired: 25, benefitTitle: '定食半額', couponId: 'stage-2' },
 ];

@@ -3,7 +3,7 @@ import { latitudeSchema, longitudeSchema } from './primitives';
 
 export const MAX_QUERY_LENGTH = 200;
 export const MAX_PLACES = 10;
-export const PLACE_KINDS = ['prefecture', 'municipality', 'ward', 'station', 'neighbourhood'] as const;
+const PLACE_KINDS = ['prefecture', 'municipality', 'ward', 'station', 'neighbourhood'] as const;
 
 export const placeSchema = z.object({
   /** The place alone, such as 北区 or 梅田駅. */

@@ -4,7 +4,7 @@ import { stageSchema } from './catalog';
 import { failsAs } from './fieldMessages';
 import { instantSchema } from './primitives';
 
-export const LEDGER_TYPES = ['visit', 'bonus', 'shared_out', 'shared_in', 'void', 'expire'] as const;
+const LEDGER_TYPES = ['visit', 'bonus', 'shared_out', 'shared_in', 'void', 'expire'] as const;
 
 export const ledgerEntrySchema = z.object({
   id: z.string(),

@@ -1,7 +1,7 @@
 import { HOUR, type Instant, MINUTE } from '../time/japanTime';
 
 export const COUPONS_PER_VISIT = 2;
-export const VISIT_WINDOW = 3 * HOUR;
+const VISIT_WINDOW = 3 * HOUR;
 export const TAKE_BACK_WINDOW = 2 * MINUTE;
 
 /** A coupon that was shown to a clerk. */

@@ -4,8 +4,8 @@ export interface Point {
   lng: number;
 }
 
-export const EARTH_RADIUS_KM = 6371.0088;
-export const RADIANS_PER_DEGREE = Math.PI / 180;
+const EARTH_RADIUS_KM = 6371.0088;
+const RADIANS_PER_DEGREE = Math.PI / 180;
 export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
 /** Great-circle distance by the haversine formula. */
