@@ -1,19 +1,10 @@
 import { HEADERS, refusalSchema } from '@restaurant-coupon/core/contract/http';
-import type { Language } from '@restaurant-coupon/core/text/language';
-import { type Instant, SECOND } from '@restaurant-coupon/core/time/japanTime';
+import { SECOND } from '@restaurant-coupon/core/time/japanTime';
 import axios, { type AxiosResponse } from 'axios';
 import type { ZodType } from 'zod';
 import { API_URL } from '@/constants/server';
 import { RefusedError, UnreachableError } from './errors';
-
-/** What the client needs from the rest of the app. */
-export interface ClientHost {
-  token: () => string | null;
-  deviceId: () => string;
-  language: () => Language;
-  onTokenRefused: (token: string) => void;
-  onServerTime: (serverTime: Instant, sentAt: Instant) => void;
-}
+import { clientHost } from './host';
 
 export interface Call {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -31,14 +22,9 @@ export interface Call {
 
 export const http = axios.create({ baseURL: API_URL, timeout: 15 * SECOND, validateStatus: null });
 
-let host: ClientHost;
-
-export function connectClient(app: ClientHost): void {
-  host = app;
-}
-
 /** Resolves with a 2xx or 304 reply, and otherwise throws a RefusedError or an UnreachableError. */
 export async function send(call: Call): Promise<AxiosResponse<unknown>> {
+  const host = clientHost();
   const token = call.token ?? (call.personal ? host.token() : null);
   const headers = {
     'accept-language': host.language(),

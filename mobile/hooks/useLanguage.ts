@@ -1,9 +1,15 @@
 import type { Language } from '@restaurant-coupon/core/text/language';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { i18n } from '@/locales/i18n';
 import { type Formats, formats } from '@/utils/format';
 
+function watchLanguage(onChange: () => void): () => void {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
 export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
+  return useSyncExternalStore(watchLanguage, () => i18n.language as Language);
 }
 
 export function useFormats(): Formats {

@@ -2,7 +2,7 @@ import type { Language } from '@restaurant-coupon/core/text/language';
 import { useEffect, useState } from 'react';
 import { benefitsResource } from '@/api/benefits';
 import { configResource, couponsResource } from '@/api/catalog';
-import { connectClient } from '@/api/client';
+import { connectClient } from '@/api/host';
 import { i18n } from '@/locales/i18n';
 import { phoneLanguage } from '@/services/phoneLanguage';
 import { refreshResources, restoreResource } from '@/services/queryCache';

@@ -1,10 +1,9 @@
 import type { Offer } from '@restaurant-coupon/core/coupons/offers';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CouponGridSkeleton } from '@/components/skeletons/CouponGridSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { List } from '@/components/ui/List';
 import { Pending } from '@/components/ui/Pending';
 import { GUTTER, spacing } from '@/constants/layout';
 import { useBookmarkedIds } from '@/hooks/useBookmarks';
@@ -17,6 +16,8 @@ import { type CouponFilter, CouponListHeader } from './CouponListHeader';
 
 /** Below this many points of width, at the diner's text size, two columns no longer fit a price. */
 const TWO_COLUMN_WIDTH = 270;
+/** As many as a phone shows under the list's header. */
+const FIRST_ROWS = 3;
 
 export function CouponList(): ReactElement {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ export function CouponList(): ReactElement {
   const bookmarkedIds = useBookmarkedIds();
   const today = useToday();
   const { width, fontScale } = useWindowDimensions();
+  const columns = width / fontScale < TWO_COLUMN_WIDTH ? 1 : 2;
   const pull = usePullToRefresh(() => Promise.all([coupons.refresh(), benefits.refresh()]));
   useRefreshOnFocus(coupons.refresh);
   useRefreshOnFocus(benefits.refresh);
@@ -38,8 +40,12 @@ export function CouponList(): ReactElement {
 
   const header = useMemo(() => <CouponListHeader filter={filter} onFilter={setFilter} />, [filter]);
   const renderCard = useCallback(
-    ({ item }: { item: Offer }) => <CouponCard offer={item} today={today} />,
-    [today],
+    ({ item }: { item: Offer }) => (
+      <View style={{ flex: 1 / columns }}>
+        <CouponCard offer={item} today={today} />
+      </View>
+    ),
+    [today, columns],
   );
 
   const empty =
@@ -60,10 +66,14 @@ export function CouponList(): ReactElement {
     );
 
   return (
-    <List
+    // Not a FlashList, which would measure and redraw its rows several times before the launch's first frame.
+    <FlatList
+      key={columns}
       {...pull}
       data={offers}
-      numColumns={width / fontScale < TWO_COLUMN_WIDTH ? 1 : 2}
+      numColumns={columns}
+      initialNumToRender={FIRST_ROWS}
+      windowSize={5}
       keyExtractor={({ key }) => key}
       renderItem={renderCard}
       contentContainerStyle={styles.content}

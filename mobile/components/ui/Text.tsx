@@ -14,12 +14,15 @@ export function Text({ variant = 'body', color = 'text', centered, style, ...res
     <NativeText
       maxFontSizeMultiplier={2}
       {...rest}
-      style={[variants[variant], { color: colors[color] }, centered && styles.centered, style]}
+      style={[variants[variant], inks[color], centered && styles.centered, style]}
     />
   );
 }
 
 const variants = StyleSheet.create(typography);
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
