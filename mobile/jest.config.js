@@ -11,7 +11,6 @@ function project(platform) {
   return {
     ...preset,
     rootDir: __dirname,
-    resolver: '<rootDir>/testing/resolver.js',
     testMatch: ['**/__tests__/**/*.test.ts?(x)'],
     transform: {
       ...preset.transform,

@@ -8,7 +8,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 /** Runs `expo export` with no network and no telemetry. */
-export function exportApp({ platforms, outputDir, projectDir = 'mobile', env = {}, flags = [] }) {
+function exportApp({ platforms, outputDir, projectDir = 'mobile', env = {}, flags = [] }) {
   const args = [
     'export',
     ...platforms.flatMap((name) => ['--platform', name]),
@@ -22,6 +22,12 @@ export function exportApp({ platforms, outputDir, projectDir = 'mobile', env = {
   });
 }
 
+export function exportForPhones(outputDir) {
+  // Hermes's compiler is not published for Linux on Arm.
+  const flags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  exportApp({ platforms: ['ios', 'android'], outputDir, flags });
+}
+
 async function compress(file) {
   const bytes = await readFile(file);
   const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
@@ -31,8 +37,14 @@ async function compress(file) {
 
 /** A browser build as the program serves it: under `/app`, with compressed copies of its larger files. */
 export async function exportForBrowser(projectDir, outputDir) {
-  // It talks to the page's own origin, whatever a phone build is set to.
-  const env = { WEB_BASE_PATH: '/app', EXPO_PUBLIC_API_URL: '', EXPO_NO_DOTENV: '1' };
+  const env = {
+    WEB_BASE_PATH: '/app',
+    // It talks to the page's own origin, whatever a phone build is set to.
+    EXPO_PUBLIC_API_URL: '',
+    EXPO_NO_DOTENV: '1',
+    // A getter for every export would add a tenth to the script. Phone builds keep Expo's default.
+    EXPO_UNSTABLE_LIVE_BINDINGS: '0',
+  };
   exportApp({ platforms: ['web'], projectDir, outputDir, env });
   const files = await readdir(outputDir, { recursive: true });
   await Promise.all(

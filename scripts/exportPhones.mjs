@@ -1,9 +1,4 @@
-// Compiles the iOS and Android bundles, which catches imports that only a browser accepts.
-import { exportApp } from './expo.mjs';
+// Compiling the iOS and Android bundles catches imports that only a browser accepts.
+import { exportForPhones } from './expo.mjs';
 
-exportApp({
-  platforms: ['ios', 'android'],
-  outputDir: '.cache/phones',
-  // As in a release build, debug tables go into a source map. Hermes's compiler is not published for Linux on Arm.
-  flags: process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : ['--source-maps'],
-});
+exportForPhones('.cache/phones');

@@ -1,7 +1,6 @@
-import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import logo from '@/assets/logo.png';
 import { chain } from '@/constants/chain';
 import { colors } from '@/constants/colors';

@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors } from '@/constants/colors';
 import { pictureUrl } from '@/utils/pictureUrl';
 import { Icon, type IconName } from './Icon';
+import { PictureLayer } from './PictureLayer';
 
 interface Props {
   url: string | undefined;
@@ -21,14 +21,7 @@ export function Picture({ url, previewUrl, icon = 'restaurant-outline', style }:
     <View aria-hidden style={[styles.frame, style]}>
       <Icon name={icon} size="lg" color="accent" />
       {layers.map((layer) => (
-        <Image
-          key={layer}
-          source={pictureUrl(layer)}
-          alt=""
-          contentFit="cover"
-          cachePolicy="memory-disk"
-          style={StyleSheet.absoluteFill}
-        />
+        <PictureLayer key={layer} url={pictureUrl(layer)} />
       ))}
     </View>
   );

@@ -1,0 +1,3 @@
+export function keepPictures(urls: string[]): void {
+  for (const url of urls) new Image().src = url;
+}
