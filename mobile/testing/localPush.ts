@@ -11,7 +11,7 @@ export const push = {
   isAllowed: jest.fn(async () => false),
   askPermission: jest.fn(async () => true),
   raise: jest.fn(async () => undefined),
-  checkInBackground: async () => undefined,
+  checkInBackground: jest.fn(async () => undefined),
 };
 
 export function fireOpen(newsId: string) {

@@ -1,5 +1,5 @@
 // Records a database as this release writes it: `npx tsx server/testing/releases/write.ts`.
-// Run it once for each release that adds a migration. Earlier releases' files are never rewritten.
+// Run it once for each release. Earlier releases' files are never rewritten.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { japanIso } from '@restaurant-coupon/core/time/japanTime';

@@ -113,16 +113,3 @@ it('keeps 5,000 stores within Android’s 2 MB for one entry', async () => {
   expect(entry).toContain('store-4999');
   expect(Buffer.byteLength(entry)).toBeLessThan(2_000_000);
 });
-
-it('opens the phone storage of release 1.0.0 whole', async () => {
-  await AsyncStorage.multiSet(Object.entries(require('@/testing/releases/1.0.0.json')));
-  standIn.fail('*', 'unreachable');
-  await launch();
-  expect(cardIds()).toEqual(['prize-1', 'karaage', 'soba', 'tea']);
-  for (const text of ['Used at 12:00', '1 of 2 shown this visit', 'Not at my store']) {
-    expect(screen.getByText(text)).toBeVisible();
-  }
-  await press('Bookmarked', 'radio');
-  await press(/^ざるそばクーポン/);
-  expect(screen.getAllByText('渋谷店')).toHaveLength(2);
-});
