@@ -1,5 +1,7 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import { type Browser, chromium } from '@playwright/test';
+import type { Defer } from '../server/testing/cleanup';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -19,4 +21,10 @@ export function chromiumLaunch(): { executablePath: string; args: string[] } {
       '--disable-component-update',
     ],
   };
+}
+
+export async function startBrowser(defer: Defer): Promise<Browser> {
+  const browser = await chromium.launch(chromiumLaunch());
+  defer(() => browser.close());
+  return browser;
 }
