@@ -25,7 +25,7 @@ export async function expectRoles(page: Page) {
   expect(roleless).toEqual([]);
 }
 
-/** Fails on a box that leaves the screen sideways, or a text that leaves its box. A map and a strip may. */
+/** Fails on a box that leaves the screen sideways, or a text that leaves its box or its lines. A map and a strip may. */
 export async function expectNoOverflow(page: Page) {
   const overflowing = await page
     .locator('body *:not(svg *, .leaflet-container *):visible')
@@ -34,7 +34,9 @@ export async function expectNoOverflow(page: Page) {
       return elements
         .filter((element) => {
           const { left, right } = element.getBoundingClientRect();
-          const isText = element.hasAttribute('dir') && getComputedStyle(element).overflowX === 'visible';
+          const { overflowX, webkitLineClamp, lineHeight } = getComputedStyle(element);
+          const isText = element.hasAttribute('dir') && overflowX === 'visible';
+          if (element.clientHeight > parseInt(webkitLineClamp) * parseFloat(lineHeight) + 1) return true;
           if (isText && element.scrollWidth > element.clientWidth + 1) return true;
           return (left < -1 || right > innerWidth + 1) && !strips.some((strip) => strip.contains(element));
         })

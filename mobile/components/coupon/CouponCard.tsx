@@ -4,12 +4,13 @@ import { type CalendarDate, japanDate, japanTimeOfDay } from '@restaurant-coupon
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '@/components/ui/Badge';
+import { Badge, BADGE_INSET } from '@/components/ui/Badge';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/constants/colors';
 import { radius, shadows, spacing, TOUCH_TARGET } from '@/constants/layout';
+import { useCramped } from '@/hooks/useCramped';
 import { useFormats } from '@/hooks/useLanguage';
 import { useMyStore } from '@/hooks/useMyStore';
 import { openOffer } from '@/utils/navigation';
@@ -34,7 +35,7 @@ function Deadline({ offer, today }: Props): ReactElement {
   }
   const sameYear = japanDate(until).startsWith(today.slice(0, 4));
   return (
-    <Text variant="caption" color="textSecondary">
+    <Text variant="caption" color="textSecondary" style={styles.deadline}>
       {t('coupons.until', { time: sameYear ? format.shortDateTime(until) : format.dateTime(until) })}
     </Text>
   );
@@ -43,6 +44,7 @@ function Deadline({ offer, today }: Props): ReactElement {
 export const CouponCard = memo(function CouponCard({ offer, today }: Props): ReactElement {
   const { t } = useTranslation();
   const myStore = useMyStore();
+  const aspectRatio = useCramped() ? 2 : 4 / 3;
   const { coupon, benefit } = offer;
   return (
     <View
@@ -50,12 +52,14 @@ export const CouponCard = memo(function CouponCard({ offer, today }: Props): Rea
       style={[styles.card, benefit && styles.personal]}
     >
       <Touchable onPress={() => openOffer(offer)} style={styles.face}>
-        <Picture url={coupon.thumbnailUrl ?? coupon.imageUrl} style={styles.picture} />
+        <Picture url={coupon.thumbnailUrl ?? coupon.imageUrl} style={{ aspectRatio }} />
         <View style={styles.words}>
           {benefit && <Badge label={t(`coupons.kind_${benefit.kind}`)} />}
-          <Text variant="label" numberOfLines={3} style={styles.title}>
-            {coupon.title}
-          </Text>
+          <View style={styles.title}>
+            <Text variant="label" numberOfLines={3}>
+              {coupon.title}
+            </Text>
+          </View>
           <Price coupon={coupon} />
           <Deadline offer={offer} today={today} />
           {myStore && isExcludedAt(coupon, myStore.id) && (
@@ -84,9 +88,9 @@ const styles = StyleSheet.create({
   },
   personal: { borderColor: colors.primary },
   face: { flexGrow: 1 },
-  picture: { aspectRatio: 4 / 3 },
   words: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
   title: { flexGrow: 1 },
+  deadline: { paddingVertical: BADGE_INSET },
   discount: { left: spacing.sm, position: 'absolute', right: TOUCH_TARGET, top: spacing.sm },
   bookmark: { position: 'absolute', right: 2, top: 2 },
 });

@@ -1,12 +1,13 @@
 import type { Offer } from '@restaurant-coupon/core/coupons/offers';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { CouponGridSkeleton } from '@/components/skeletons/CouponGridSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Pending } from '@/components/ui/Pending';
 import { GUTTER, spacing } from '@/constants/layout';
 import { useBookmarkedIds } from '@/hooks/useBookmarks';
+import { useCramped } from '@/hooks/useCramped';
 import { useToday } from '@/hooks/useNow';
 import { useBenefitOffers, useCouponOffers } from '@/hooks/useOffers';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -14,8 +15,6 @@ import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
 import { CouponCard } from './CouponCard';
 import { type CouponFilter, CouponListHeader } from './CouponListHeader';
 
-/** Below this many points of width, at the diner's text size, two columns no longer fit a price. */
-const TWO_COLUMN_WIDTH = 270;
 /** As many as a phone shows under the list's header. */
 const FIRST_ROWS = 3;
 
@@ -26,8 +25,7 @@ export function CouponList(): ReactElement {
   const benefits = useBenefitOffers();
   const bookmarkedIds = useBookmarkedIds();
   const today = useToday();
-  const { width, fontScale } = useWindowDimensions();
-  const columns = width / fontScale < TWO_COLUMN_WIDTH ? 1 : 2;
+  const columns = useCramped() ? 1 : 2;
   const pull = usePullToRefresh(() => Promise.all([coupons.refresh(), benefits.refresh()]));
   useRefreshOnFocus(coupons.refresh);
   useRefreshOnFocus(benefits.refresh);

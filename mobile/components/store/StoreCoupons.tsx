@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
+import { useCramped } from '@/hooks/useCramped';
 import { useBenefitOffers, useCouponOffers } from '@/hooks/useOffers';
 
 const FIRST_FEW = 4;
@@ -19,6 +20,7 @@ export function StoreCoupons({ store, now }: { store: Store; now: Instant }): Re
   const regular = useCouponOffers().data;
   const personal = useBenefitOffers().data ?? [];
   const [showAll, setShowAll] = useState(false);
+  const width = useCramped() ? '100%' : '50%';
   if (!regular) return null;
 
   const usable = [...personal, ...regular].filter(
@@ -30,7 +32,7 @@ export function StoreCoupons({ store, now }: { store: Store; now: Instant }): Re
       {usable.length === 0 && <Text color="textSecondary">{t('stores.noCoupons')}</Text>}
       <View style={styles.grid}>
         {shown.map((offer) => (
-          <View key={offer.key} style={styles.cell}>
+          <View key={offer.key} style={{ width }}>
             <CouponCard offer={offer} today={japanDate(now)} />
           </View>
         ))}
@@ -48,5 +50,4 @@ export function StoreCoupons({ store, now }: { store: Store; now: Instant }): Re
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.md / 2 },
-  cell: { width: '50%' },
 });

@@ -12,6 +12,9 @@ const TONES = {
   dark: { ground: 'text', ink: 'inverse' },
 } satisfies Record<string, Record<'ground' | 'ink', ColorName>>;
 
+/** Above and below the label. A caption that takes a badge's place needs it too, to keep the row level. */
+export const BADGE_INSET = 3;
+
 interface Props {
   label: string;
   tone?: keyof typeof TONES;
@@ -34,6 +37,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
-    paddingVertical: 3,
+    paddingVertical: BADGE_INSET,
   },
 });

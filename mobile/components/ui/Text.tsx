@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 import { type ColorName, colors } from '@/constants/colors';
 import { type TextVariant, typography } from '@/constants/typography';
 
@@ -13,6 +13,8 @@ export function Text({ variant = 'body', color = 'text', centered, style, ...res
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={centered ? 'balanced' : undefined}
       {...rest}
       style={[variants[variant], inks[color], centered && styles.centered, style]}
     />
@@ -25,5 +27,9 @@ const inks = StyleSheet.create(
 );
 
 const styles = StyleSheet.create({
-  centered: { textAlign: 'center' },
+  // Japanese may break anywhere, which would leave one character alone on a centred line.
+  centered: {
+    textAlign: 'center',
+    ...Platform.select({ web: { textWrapStyle: 'balance', wordBreak: 'auto-phrase' } }),
+  },
 });
