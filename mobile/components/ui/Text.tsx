@@ -30,6 +30,6 @@ const styles = StyleSheet.create({
   // Japanese may break anywhere, which would leave one character alone on a centred line.
   centered: {
     textAlign: 'center',
-    ...Platform.select({ web: { textWrapStyle: 'balance', wordBreak: 'auto-phrase' } }),
+    ...Platform.select({ web: { maxWidth: '100%', textWrapStyle: 'balance', wordBreak: 'auto-phrase' } }),
   },
 });
