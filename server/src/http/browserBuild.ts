@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
@@ -22,8 +22,9 @@ function notBuilt(): Refusal {
 
 export async function browserBuildRoutes(app: App, root = BUILD_FOLDER): Promise<void> {
   const options = { schema: { hide: true } };
-  const built = existsSync(join(root, 'index.html'));
-  if (built) {
+  const pageFile = join(root, 'index.html');
+  const page = existsSync(pageFile) ? readFileSync(pageFile, 'utf8') : undefined;
+  if (page) {
     // npm gives every packed file one date, so a validator made from it would outlive an upgrade.
     await app.register(fastifyStatic, {
       root,
@@ -37,11 +38,10 @@ export async function browserBuildRoutes(app: App, root = BUILD_FOLDER): Promise
   }
   for (const url of ['/', '/app']) app.get(url, options, (_request, reply) => reply.redirect('/app/'));
   app.get<{ Params: { '*': string } }>('/app/*', options, (request, reply) => {
-    if (!built) throw notBuilt();
-    const path = FILE.test(request.params['*']) ? request.params['*'] : 'index.html';
+    if (!page) throw notBuilt();
+    const path = request.params['*'];
     const caching = HASHED_FILE.test(path) ? CACHE_FOREVER : 'no-cache';
-    return reply
-      .headers({ ...PAGE_HEADERS, 'cache-control': caching, vary: 'accept-encoding' })
-      .sendFile(path);
+    reply.headers(PAGE_HEADERS).headers({ 'cache-control': caching, vary: 'accept-encoding' });
+    return FILE.test(path) ? reply.sendFile(path) : reply.type('text/html; charset=utf-8').send(page);
   });
 }
