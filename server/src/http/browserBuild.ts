@@ -40,8 +40,9 @@ export async function browserBuildRoutes(app: App, root = BUILD_FOLDER): Promise
   app.get<{ Params: { '*': string } }>('/app/*', options, (request, reply) => {
     if (!page) throw notBuilt();
     const path = request.params['*'];
-    const caching = HASHED_FILE.test(path) ? CACHE_FOREVER : 'no-cache';
+    const isFile = FILE.test(path);
+    const caching = isFile && HASHED_FILE.test(path) ? CACHE_FOREVER : 'no-cache';
     reply.headers(PAGE_HEADERS).headers({ 'cache-control': caching, vary: 'accept-encoding' });
-    return FILE.test(path) ? reply.sendFile(path) : reply.type('text/html; charset=utf-8').send(page);
+    return isFile ? reply.sendFile(path) : reply.type('text/html; charset=utf-8').send(page);
   });
 }

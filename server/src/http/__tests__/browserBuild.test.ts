@@ -33,6 +33,7 @@ test("every screen's address gives the page, uncached and fit for plain HTTP", a
     '/app/',
     '/app/coupons',
     '/app/stores/No.12',
+    `/app/news/item-${'a1'.repeat(16)}.v2`,
     '/app/stores/%E6%96%B0%E5%AE%BF?from=map',
   ]) {
     const { body, headers } = await get(url);
